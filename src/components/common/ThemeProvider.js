@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useMemo, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { darkTheme, lightTheme } from '../../constants/theme';
+import { AppearanceContext } from '../../hooks/useAppearance';
+import { Icon } from './Icon';
+
+const STORAGE_KEY = 'turnout.appearance';
+const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon {...{ name, size, color }} /> };
+
+/** Gives its children the light or dark theme, and remembers the person's choice on this device. */
+export function ThemeProvider({ children }) {
+    const systemScheme = useColorScheme();
+    const [appearance, setAppearance] = useState(null);
+
+    useEffect(() => {
+        AsyncStorage.getItem(STORAGE_KEY)
+            .catch(() => null)
+            .then((saved) => setAppearance(saved ?? 'system'));
+    }, []);
+
+    const choice = useMemo(
+        () => ({
+            appearance,
+            setAppearance(next) {
+                setAppearance(next);
+                return AsyncStorage.setItem(STORAGE_KEY, next);
+            },
+        }),
+        [appearance],
+    );
+
+    // Drawing before the saved choice is read would flash the wrong theme.
+    if (!appearance) return null;
+
+    const scheme = appearance === 'system' ? systemScheme : appearance;
+    return (
+        <AppearanceContext value={choice}>
+            <PaperProvider
+                theme={scheme === 'dark' ? darkTheme : lightTheme}
+                settings={PAPER_SETTINGS}
+            >
+                {children}
+            </PaperProvider>
+        </AppearanceContext>
+    );
+}
