@@ -1,0 +1,15 @@
+import { Linking, Platform } from 'react-native';
+
+function placeUrl({ lat, lng }, label) {
+    const at = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+    const name = encodeURIComponent(label || 'Meeting point');
+    if (Platform.OS === 'ios') return `https://maps.apple.com/?ll=${at}&q=${name}`;
+    if (Platform.OS === 'web') return `https://www.google.com/maps/search/?api=1&query=${at}`;
+    // A geo address ends its label at a bracket, which encodeURIComponent leaves alone.
+    return `geo:${at}?q=${at}(${name.replaceAll('(', '%28').replaceAll(')', '%29')})`;
+}
+
+/** Shows a place in the phone's own maps app. Rejects if the phone has none. */
+export function openInMaps(point, label) {
+    return Linking.openURL(placeUrl(point, label));
+}
