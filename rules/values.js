@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export const id = z.guid('This is not a valid id').toLowerCase();
+
+const inRange = (value) => value >= '2000' && value < '2200';
+const OUT_OF_RANGE = 'Use a year between 2000 and 2199';
+
+/** An instant in a request. Answers declare theirs as `z.date()`, which is sent as ISO 8601. */
+export const instant = z.iso
+    .datetime({ offset: true, error: 'Pick a date and time' })
+    .refine(inRange, OUT_OF_RANGE);
+
+export const calendarDate = z.iso.date('Pick a date').refine(inRange, OUT_OF_RANGE);
+
+/** Only the shape: phones do not know every zone, so the server checks that it exists. */
+export const timeZone = z
+    .string('Name a time zone')
+    .regex(/^[A-Za-z][\w+\-/]{0,63}$/, 'Use a time zone name such as America/Chicago');
+
+/** A query parameter that may be absent. An empty one counts as absent. */
+export function queryValue(schema) {
+    return z
+        .preprocess((value) => (value === '' ? undefined : value), schema.optional())
+        .optional();
+}
+
+/** The same for a number. `z.coerce` would turn an empty parameter into 0. */
+export function queryNumber(schema, fallback) {
+    const toNumber = (value) => (String(value).trim() === '' ? fallback : Number(value));
+    const number = z.preprocess(toNumber, schema.optional());
+    return fallback === undefined ? number.optional() : number.default(fallback);
+}
