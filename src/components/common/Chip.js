@@ -11,17 +11,9 @@ const PLAIN = { fill: 'field', ink: 'text', accent: 'brand' };
 
 /**
  * A small pill that holds a choice. Other props go to Tappable.
- * @param {{ label: string, icon?: string, endIcon?: string, selected?: boolean, tinted?: boolean }} props
+ * @param {{ label: string, icon?: string, selected?: boolean, tinted?: boolean }} props
  */
-export function Chip({
-    label,
-    spokenLabel,
-    icon,
-    endIcon,
-    selected = false,
-    tinted = false,
-    ...rest
-}) {
+export function Chip({ label, spokenLabel, icon, selected = false, tinted = false, ...rest }) {
     const { colors } = useAppTheme();
     const resting = tinted ? TINTED : PLAIN;
     const { fill, ink, accent } = selected ? SELECTED : resting;
@@ -32,7 +24,6 @@ export function Chip({
                 <AppText variant="label" tone={ink} numberOfLines={1} style={styles.label}>
                     {label}
                 </AppText>
-                {endIcon && <Icon name={endIcon} size={14} tone={ink} />}
             </View>
         </Tappable>
     );
