@@ -3,7 +3,10 @@ export const ZOOM = { world: 1, city: 11.5, district: 12.5, street: 14, closest:
 
 /** Pins closer together than this many points are drawn as one cluster. */
 export const CLUSTER_RADIUS = 48;
-export const PIN = { radius: 18, ring: 2.5, iconSize: 20 };
+export const PIN = { radius: 16, ring: 2, iconSize: 20 };
+export const AREA = { opacity: 0.16, ring: 2 };
+/** Blue, as in every maps app, so that it is never taken for an activity. */
+export const ORIGIN_DOT = { radius: 6, ring: 2.5, color: '#1A73E8' };
 export const CAMERA_MOVE_MS = 350;
 
 /** Why the device gave no position, by the locator's status. */

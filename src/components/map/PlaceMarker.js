@@ -4,7 +4,7 @@ import { SPORTS } from '../../constants/sports';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon } from '../common/Icon';
 
-export const MARKER_SIZE = { width: 44, height: 54 };
+const MARKER_SIZE = { width: 44, height: 54 };
 const DROP = 'M22 52C17 44 2 36 2 22a20 20 0 0 1 40 0c0 14-15 22-20 30Z';
 
 /** A drop whose tip, at the middle of its lower edge, points at the place. */
