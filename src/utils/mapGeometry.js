@@ -1,6 +1,7 @@
+import { EARTH_RADIUS_KM, toRadians } from '@turnout/rules/geo.js';
 import { ZOOM } from '../constants/map';
 
-const EQUATOR_KM = 40_075;
+const EQUATOR_KM = 2 * Math.PI * EARTH_RADIUS_KM;
 
 export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
@@ -11,7 +12,7 @@ export const wrapLongitude = (lng) => lng - 360 * Math.round(lng / 360);
 export const worldSize = (zoom) => 512 * 2 ** zoom;
 
 export function kmPerPoint(lat, zoom) {
-    return (EQUATOR_KM * Math.cos((lat * Math.PI) / 180)) / worldSize(zoom);
+    return (EQUATOR_KM * Math.cos(toRadians(lat))) / worldSize(zoom);
 }
 
 /** The zoom at which a circle around `center` is `size` points across. */
@@ -20,10 +21,10 @@ export function zoomToFit(center, radiusKm, size) {
     return clamp(zoom, ZOOM.world, ZOOM.street);
 }
 
-/** `[west, south, east, north]` within the globe. One across the date line takes every longitude. */
+/** Wraps a box's longitudes. West is then greater than east if it crosses the date line. */
 export function boxOnGlobe([west, south, east, north]) {
-    const crosses = west > east || west < -180 || east > 180;
-    return crosses ? [-180, south, 180, north] : [west, south, east, north];
+    if (east - west >= 360) return [-180, south, 180, north];
+    return [wrapLongitude(west), south, wrapLongitude(east), north];
 }
 
 /** The box that holds every activity these pins stand for: their spots, or their grid cells. */

@@ -130,7 +130,12 @@ export function MapboxView({
                 />
             )}
             {marker && (
-                <MarkerView allowOverlap anchor={TIP} coordinate={toPosition(marker)}>
+                <MarkerView
+                    allowOverlap
+                    pointerEvents="none"
+                    anchor={TIP}
+                    coordinate={toPosition(marker)}
+                >
                     <PlaceMarker sport={marker.sport} />
                 </MarkerView>
             )}
