@@ -1,0 +1,67 @@
+create table users (
+    id uuid primary key default gen_random_uuid(),
+    -- Cleared on deletion, so that signing in again starts a new account.
+    auth_subject text unique,
+    handle text unique,
+    display_name text,
+    photo_id uuid,
+    sports text[] not null default '{}',
+    home_lat float8,
+    home_lng float8,
+    muted_notifications text[] not null default '{}',
+    rules_accepted_at timestamptz(3),
+    created_at timestamptz(3) not null,
+    deletion_requested_at timestamptz(3),
+    suspended_at timestamptz(3),
+    -- Whether the person exists for anyone else: set up, not deleted and not suspended.
+    listed boolean not null generated always as (
+        num_nulls(handle, display_name, home_lat, home_lng) = 0
+        and deletion_requested_at is null
+        and suspended_at is null
+    ) stored
+);
+
+create table sessions (
+    id uuid primary key default gen_random_uuid(),
+    token_hash bytea not null unique,
+    user_id uuid not null references users on delete cascade,
+    last_used_at timestamptz(3) not null
+);
+create index on sessions (user_id);
+
+create table friendships (
+    id uuid primary key default gen_random_uuid(),
+    requester_id uuid not null references users on delete cascade,
+    addressee_id uuid not null references users on delete cascade,
+    status text not null check (status in ('pending', 'accepted', 'declined')),
+    created_at timestamptz(3) not null,
+    unique (requester_id, addressee_id),
+    check (requester_id <> addressee_id)
+);
+create index on friendships (addressee_id);
+
+-- Each accepted friendship, once in each direction, so that "my friends" is one index range.
+create table friends (
+    user_id uuid not null references users on delete cascade,
+    friend_id uuid not null references users on delete cascade,
+    primary key (user_id, friend_id)
+);
+create index on friends (friend_id);
+
+create table blocks (
+    blocker_id uuid not null references users on delete cascade,
+    blocked_id uuid not null references users on delete cascade,
+    created_at timestamptz(3) not null,
+    primary key (blocker_id, blocked_id),
+    check (blocker_id <> blocked_id)
+);
+create index on blocks (blocked_id, blocker_id);
+
+create table hides (
+    user_id uuid not null references users on delete cascade,
+    target_type text not null check (target_type in ('activity', 'user', 'comment')),
+    target_id uuid not null,
+    created_at timestamptz(3) not null,
+    primary key (user_id, target_type, target_id)
+);
+create index on hides (target_id);
