@@ -94,3 +94,8 @@ export const activity = z.object({
 export function isFull({ capacity, goingCount }) {
     return capacity !== null && goingCount >= capacity;
 }
+
+/** One activity on its own, with what lists leave out. */
+export const activityDetail = activity.extend({
+    myRole: z.enum(['host', 'cohost', 'moderator']).nullable(),
+});

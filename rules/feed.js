@@ -18,10 +18,17 @@ const box = z
     .pipe(z.tuple([longitude, latitude, longitude, latitude]))
     .transform(([west, south, east, north]) => ({ west, south, east, north }));
 
+/** Where distances are measured from. The default is the home area. */
+export const originQuery = z.object({ lat: queryNumber(latitude), lng: queryNumber(longitude) });
+
+export const activityListQuery = originQuery.extend(pageQuery.shape);
+
+export const plansQuery = activityListQuery.extend({
+    when: z.enum(['upcoming', 'past'], 'Use upcoming or past').default('upcoming'),
+});
+
 /** What the Feed and the Map both ask. */
-export const nearbyQuery = z.object({
-    lat: queryNumber(latitude),
-    lng: queryNumber(longitude),
+export const nearbyQuery = originQuery.extend({
     radius: queryNumber(
         z.number(RADIUS_MESSAGE).positive(RADIUS_MESSAGE).max(MAX_RADIUS_KM, RADIUS_MESSAGE),
         DEFAULT_RADIUS_KM,

@@ -1,0 +1,26 @@
+import { account, profileChanges } from '@turnout/rules/people.js';
+import { readAccount, updateProfile } from './profile.js';
+
+export default async function accountRoutes(app) {
+    app.get(
+        '/me',
+        {
+            config: { access: 'account' },
+            schema: { summary: 'My account', response: { 200: account } },
+        },
+        (request) => readAccount(app.db, request.viewer),
+    );
+
+    app.patch(
+        '/me',
+        {
+            config: { access: 'account' },
+            schema: {
+                summary: 'Set up or edit my profile',
+                body: profileChanges,
+                response: { 200: account },
+            },
+        },
+        (request) => request.write((tx) => updateProfile(tx, request.viewer, request.body)),
+    );
+}

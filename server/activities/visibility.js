@@ -1,0 +1,69 @@
+// Who may see and do what, as SQL conditions on the `activities` row aliased `a`. Every way to an
+// activity uses these. `viewerId` is an id, or a fragment that names a column of many people.
+import { raw, sql } from '../database/sql.js';
+import { isMember, moderates } from '../groups/roles.js';
+import { areFriends, blockedEitherWay, hasHidden, shareAFriend } from '../people/relations.js';
+
+const HOST = sql`a.host_id`;
+const GROUP = sql`a.group_id`;
+
+function takesPart(viewerId, condition) {
+    return sql`exists (
+        select from participations own
+        where own.activity_id = a.id and own.user_id = ${viewerId} and ${raw(condition)})`;
+}
+
+/** The visibility rule. */
+export function canSee(viewerId) {
+    return sql`case
+        when a.taken_down then false
+        when a.host_id = ${viewerId} then true
+        when ${blockedEitherWay(viewerId, HOST)} then false
+        when a.orphaned then ${takesPart(viewerId, "own.status = 'going'")}
+        when a.visibility = 'public' then true
+        when a.visibility = 'group' then ${isMember(viewerId, GROUP)}
+        when ${areFriends(viewerId, HOST)} then true
+        else a.visibility = 'friends_of_friends' and ${shareAFriend(viewerId, HOST)}
+    end`;
+}
+
+/** For lists: visible, and the viewer has hidden neither it nor its host. */
+export function isListedFor(viewerId) {
+    return sql`case
+        when ${hasHidden(viewerId, 'activity', sql`a.id`)} then false
+        when ${hasHidden(viewerId, 'user', HOST)} then false
+        else ${canSee(viewerId)}
+    end`;
+}
+
+/** Why the viewer may run the activity: 'host', 'cohost' or 'moderator'. Null for anyone else. */
+export function managingRole(viewerId) {
+    return sql`case
+        when a.host_id = ${viewerId} then 'host'
+        when ${takesPart(viewerId, 'own.is_cohost')} then 'cohost'
+        when a.group_id is not null and ${moderates(viewerId, GROUP)} then 'moderator'
+    end`;
+}
+
+/** Whether a viewer who can see it also gets its exact place, route, people and comments. */
+export function isInsider(viewerId) {
+    return sql`(
+        not a.needs_approval
+        or ${takesPart(viewerId, "own.status in ('going', 'waiting')")}
+        or ${managingRole(viewerId)} is not null)`;
+}
+
+/** The pin and its distance from `origin`, as the viewer may know them. `insider` is a condition. */
+export function knownPlace(insider, origin) {
+    const known = (valueAt) => sql`case
+        when ${insider} then ${valueAt(sql`a.lat`, sql`a.lng`)}
+        else ${valueAt(sql`round_coordinate(a.lat)`, sql`round_coordinate(a.lng)`)}
+    end`;
+    return {
+        lat: known((lat) => lat),
+        lng: known((lat, lng) => lng),
+        distanceKm: known(
+            (lat, lng) => sql`haversine_km(${origin.lat}, ${origin.lng}, ${lat}, ${lng})`,
+        ),
+    };
+}

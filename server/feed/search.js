@@ -1,0 +1,37 @@
+import { originOf } from '../activities/view.js';
+import { isInsider, isListedFor, knownPlace } from '../activities/visibility.js';
+import { join, sql } from '../database/sql.js';
+import { invalid } from '../http/errors.js';
+import { dayBounds, knownTimeZone } from '../time.js';
+import { cellsAround } from './grid.js';
+
+function inBox(place, { west, south, east, north }) {
+    // A box whose west edge is east of its east edge crosses the antimeridian.
+    const between = west <= east ? sql`and` : sql`or`;
+    return sql`${place.lat} between ${south} and ${north}
+        and (${place.lng} >= ${west} ${between} ${place.lng} <= ${east})`;
+}
+
+/** Turns the query that the Feed and the Map share into cells to read and a condition on `a`. */
+export function nearbySearch(viewer, query, now) {
+    const origin = originOf(viewer, query);
+    if (origin.lat === null) throw invalid({ lat: 'Send lat and lng, or set a home area' });
+    const place = knownPlace(isInsider(viewer.id), origin);
+    const timeZone = query.tz ? knownTimeZone(query.tz, 'tz') : 'UTC';
+
+    const conditions = [sql`a.status <> 'completed' and a.start_at > ${now}`];
+    if (query.sport) conditions.push(sql`a.sport = ${query.sport}`);
+    if (query.date) {
+        const [from, until] = dayBounds(query.date, timeZone);
+        conditions.push(sql`a.start_at >= ${from} and a.start_at < ${until}`);
+    }
+    if (query.box) conditions.push(inBox(place, query.box));
+    conditions.push(sql`${place.distanceKm} <= ${query.radius}`, isListedFor(viewer.id));
+
+    return {
+        origin,
+        place,
+        cells: sql`unnest(${cellsAround(origin, query.radius)}::integer[]) searched (cell)`,
+        matches: sql`a.cell = searched.cell and ${join(conditions, ' and ')}`,
+    };
+}
