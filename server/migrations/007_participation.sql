@@ -1,6 +1,8 @@
 create table pace_groups (
     id uuid primary key default gen_random_uuid(),
     activity_id uuid not null references activities on delete cascade,
+    -- The same for a group's copies on every date of a series.
+    lineage_id uuid not null default gen_random_uuid(),
     position integer not null,
     label text not null,
     pace text not null,
@@ -23,6 +25,8 @@ create table participations (
     is_cohost boolean not null default false,
     pace_group_id uuid references pace_groups on delete set null,
     message text,
+    -- Invited by someone who could approve them, so joining needs no request.
+    pre_approved boolean not null default false,
     -- Null until roll call is taken.
     attended boolean,
     primary key (activity_id, user_id),
@@ -36,6 +40,18 @@ create table held_seats (
     id uuid primary key default gen_random_uuid(),
     activity_id uuid not null references activities on delete cascade,
     name text not null,
+    attended boolean,
     created_at timestamptz(3) not null
 );
 create index on held_seats (activity_id);
+
+-- What each inviter did, delivered or not. Inviters read this rather than the invitee's
+-- participation, which would give away a block or a removal.
+create table invitations (
+    activity_id uuid not null references activities on delete cascade,
+    invitee_id uuid not null references users on delete cascade,
+    inviter_id uuid not null references users on delete cascade,
+    primary key (activity_id, invitee_id, inviter_id)
+);
+create index on invitations (invitee_id);
+create index on invitations (inviter_id);
