@@ -21,7 +21,7 @@ function createClock() {
  * The real server on a throwaway database, stopped when the test file ends. Call it at the top of
  * the file. Jobs run only through `runJob`, and `addInstance` starts another on the same database.
  */
-export async function startTestServer(settings = {}) {
+export async function startTestServer({ plugins = [], ...settings } = {}) {
     const database = await createThrowawayDatabase();
     const apps = [];
     after(async () => {
@@ -40,7 +40,7 @@ export async function startTestServer(settings = {}) {
             publicUrl: url,
             adminToken: ADMIN_TOKEN,
             now: clock.now,
-            plugins: [routes],
+            plugins: [routes, ...plugins],
             logger: { level: 'error' },
             ...google,
             ...settings,
