@@ -1,4 +1,4 @@
-export const RADIUS_STEPS_KM = [5, 10, 25, 50];
+import { DEFAULT_RADIUS_KM } from '@turnout/rules/feed.js';
 
 /** `date` is a day in the device's zone, as YYYY-MM-DD. Null means any sport or any day. */
-export const DEFAULT_FILTERS = { sport: null, radius: 25, date: null };
+export const DEFAULT_FILTERS = { sport: null, radius: DEFAULT_RADIUS_KM, date: null };

@@ -1,4 +1,5 @@
-import { DEFAULT_FILTERS, RADIUS_STEPS_KM } from '../../constants/feed';
+import { RADIUS_STEPS_KM } from '@turnout/rules/feed.js';
+import { DEFAULT_FILTERS } from '../../constants/feed';
 import { SPORTS } from '../../constants/sports';
 import { useFeedFilters } from '../../hooks/feed/useFeedFilters';
 import { formatDistance } from '../../utils/distances';
