@@ -13,6 +13,13 @@ export const person = z.object({
     photoUrl: z.string().nullable(),
 });
 
+/** What helps someone decide whether to meet a stranger. */
+export const standing = z.object({
+    memberSince: z.string().describe('An ISO 8601 instant'),
+    hostedCount: z.number().describe('Completed activities that they hosted'),
+    mutualFriendCount: z.number(),
+});
+
 /** The signed-in person's own account. Its profile is null until they set it up. */
 export const account = person.extend({
     handle: z.string().nullable(),

@@ -18,7 +18,9 @@ create table users (
         num_nulls(handle, display_name, home_lat, home_lng) = 0
         and deletion_requested_at is null
         and suspended_at is null
-    ) stored
+    ) stored,
+    -- Every word follows a space. The line break keeps a match from spanning name and handle.
+    search_text text generated always as (' ' || search_fold(display_name) || E'\n ' || handle) stored
 );
 
 create table sessions (
@@ -34,6 +36,8 @@ create table friendships (
     requester_id uuid not null references users on delete cascade,
     addressee_id uuid not null references users on delete cascade,
     status text not null check (status in ('pending', 'accepted', 'declined')),
+    -- A request that was taken back keeps its row, so that asking again notifies nobody.
+    withdrawn boolean not null default false,
     created_at timestamptz(3) not null,
     unique (requester_id, addressee_id),
     check (requester_id <> addressee_id)
