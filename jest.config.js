@@ -1,0 +1,9 @@
+const project = (platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/app', '<rootDir>/src'],
+    testMatch: ['<rootDir>/test/app/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
+    clearMocks: true,
+});
+
+export default { projects: [project('ios'), project('android')], testTimeout: 30_000 };

@@ -1,0 +1,25 @@
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+
+// The mocks that these libraries publish for their native halves.
+jest.mock('@react-native-async-storage/async-storage', () =>
+    jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+    jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// The cache keeps entries for weeks, and those timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+    setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+    clearTimeout: (timer) => clearTimeout(timer),
+    clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(() => AsyncStorage.clear());
