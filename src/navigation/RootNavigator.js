@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { DialogProvider } from '../components/common/DialogProvider';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useSession } from '../hooks/useSession';
+import { LINKING } from './linking';
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { SignedInNavigator } from './SignedInNavigator';
+import { useWaitingLink } from './useWaitingLink';
+
+const DOCUMENT_TITLE = { enabled: false };
+
+export function RootNavigator() {
+    const { navigation } = useAppTheme();
+    const { status } = useSession();
+    const signedIn = status === 'signedIn';
+    const getInitialURL = useWaitingLink(signedIn);
+
+    if (status === 'starting') return null;
+
+    // Signing in starts a new container, which opens the waiting link as if it had launched the app.
+    return (
+        <NavigationContainer
+            key={signedIn}
+            theme={navigation}
+            linking={signedIn ? { ...LINKING, getInitialURL } : undefined}
+            documentTitle={DOCUMENT_TITLE}
+            onReady={SplashScreen.hide}
+        >
+            <DialogProvider>
+                {signedIn ? <SignedInNavigator /> : <OnboardingNavigator status={status} />}
+            </DialogProvider>
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,3 @@
+import { FeedScreen } from '../../screens/feed/FeedScreen';
+
+export const tab = { name: 'Feed', component: FeedScreen, path: '', icon: 'home' };
