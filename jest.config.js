@@ -1,4 +1,5 @@
 const project = (platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/app', '<rootDir>/src'],
     testMatch: ['<rootDir>/test/app/**/*.test.js'],
