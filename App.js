@@ -5,7 +5,6 @@ import { ThemeProvider } from './src/components/common/ThemeProvider';
 import { ToastProvider } from './src/components/common/ToastProvider';
 import { SessionProvider } from './src/hooks/session/SessionProvider';
 import { PartsContext } from './src/hooks/useParts';
-import { CrashBoundary } from './src/navigation/CrashBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 // The splash stays up until the saved session has been read and the first screen is ready.
@@ -24,9 +23,7 @@ export function App({ apiUrl, parts }) {
                     <ThemeProvider>
                         <ToastProvider>
                             <SessionProvider apiUrl={apiUrl}>
-                                <CrashBoundary>
-                                    <RootNavigator />
-                                </CrashBoundary>
+                                <RootNavigator />
                             </SessionProvider>
                         </ToastProvider>
                     </ThemeProvider>

@@ -22,6 +22,7 @@ export class CrashBoundary extends Component {
     restart = () => {
         // Cached data may be the cause, and would then crash every start.
         this.context.removeQueries({ type: 'inactive' });
+        this.props.onRestart();
         this.setState({ crashed: false });
     };
 

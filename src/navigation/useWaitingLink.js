@@ -1,27 +1,27 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { Linking } from 'react-native';
 import { LINK_PREFIX } from './linking';
 
-/**
- * Holds on to a link that arrives before anyone is signed in.
- * @returns {() => string | null | Promise<string | null>} The link that the signed-in app opens with.
- */
+/** Holds the link that launched the app, or the last to arrive before anyone was signed in. */
 export function useWaitingLink(signedIn) {
-    const readLink = useRef(() => Linking.getInitialURL());
+    const latest = useRef();
 
     useEffect(() => {
-        if (signedIn) {
-            // The next person starts at the Feed.
-            return () => {
-                readLink.current = () => null;
-            };
-        }
+        if (signedIn) return undefined;
         const subscription = Linking.addEventListener('url', ({ url }) => {
             // Google's redirect arrives here too, under another scheme.
-            if (url.startsWith(LINK_PREFIX)) readLink.current = () => url;
+            if (url.startsWith(LINK_PREFIX)) latest.current = url;
         });
         return () => subscription.remove();
     }, [signedIn]);
 
-    return () => readLink.current();
+    return useMemo(
+        () => ({
+            read: () => (latest.current === undefined ? Linking.getInitialURL() : latest.current),
+            forget() {
+                latest.current = null;
+            },
+        }),
+        [],
+    );
 }

@@ -1,13 +1,9 @@
-import { useEffect, useRef } from 'react';
+const ADDRESS_BAR = {
+    read: () => window.location.href,
+    forget: () => window.history.replaceState(null, '', '/'),
+};
 
-/** In a browser the link waits in the address bar. Signing out clears it for the next person. */
-export function useWaitingLink(signedIn) {
-    const wasSignedIn = useRef(false);
-
-    useEffect(() => {
-        if (wasSignedIn.current && !signedIn) window.history.replaceState(null, '', '/');
-        wasSignedIn.current = signedIn;
-    }, [signedIn]);
-
-    return () => window.location.href;
+/** In a browser a link waits in the address bar. */
+export function useWaitingLink() {
+    return ADDRESS_BAR;
 }

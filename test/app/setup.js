@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 // The mocks that these libraries publish for their native halves.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -21,5 +22,8 @@ timeoutManager.setTimeoutProvider({
     clearTimeout: (timer) => clearTimeout(timer),
     clearInterval: (timer) => clearInterval(timer),
 });
+
+// A first render compiles React Native's lazy modules, which is slow on a small machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => AsyncStorage.clear());
