@@ -1,0 +1,25 @@
+import { plural } from './words';
+
+/** "Member since Mar 2026". */
+export function formatMemberSince(instant) {
+    const month = new Date(instant).toLocaleDateString(undefined, {
+        month: 'short',
+        year: 'numeric',
+    });
+    return `Member since ${month}`;
+}
+
+/** "3 mutual friends", or null where there are none. */
+export function formatMutualFriends(count) {
+    return count > 0 ? plural(count, 'mutual friend') : null;
+}
+
+const joinFacts = (facts) => facts.filter(Boolean).join(' · ');
+
+export function formatStanding({ memberSince, hostedCount, mutualFriendCount }) {
+    return joinFacts([
+        formatMemberSince(memberSince),
+        `${plural(hostedCount, 'activity', 'activities')} hosted`,
+        formatMutualFriends(mutualFriendCount),
+    ]);
+}
