@@ -28,9 +28,15 @@ jest.mock('../../../src/navigation/areas', () => ({
 const NEWCOMER = { id: 'ana', isNew: true, sports: [], homeLat: null, homeLng: null };
 const MEMBER = { ...NEWCOMER, isNew: false, homeLat: 41.9, homeLng: -87.6 };
 
-const press = async (name, role = 'button') =>
-    fireEvent.press(await screen.findByRole(role, { name }));
-const receiveLink = (url) => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+async function press(name, role = 'button') {
+    const control = await screen.findByRole(role, { name });
+    await act(async () => fireEvent.press(control));
+}
+
+const receiveLink = (url) =>
+    act(async () =>
+        Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })),
+    );
 
 function launch({ url = null, token, me }) {
     Linking.getInitialURL.mockResolvedValue(url);
