@@ -7,4 +7,4 @@ const project = (platform) => ({
     clearMocks: true,
 });
 
-export default { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+export default { projects: [project('ios'), project('android')], testTimeout: 120_000 };

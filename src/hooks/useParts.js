@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 export const PartsContext = createContext(null);
 
-/** The device parts that the entry point handed to `<App>`, where they are listed. */
+/** The device parts that the entry point handed to `<App>`. */
 export function useParts() {
     return use(PartsContext);
 }

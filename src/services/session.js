@@ -56,10 +56,15 @@ export function createSessionStore({ googleSignIn, tokenStore }, onExpired) {
         show(account.getCurrentResult());
     }
 
-    /** Forgets the account on this device, without telling the server. */
-    async function endSession() {
+    /** Stops using the account, and leaves it on the device for `resume` to find. */
+    function suspend() {
         setCredentials(null);
         closeCache();
+    }
+
+    /** Forgets the account on this device, without telling the server. */
+    async function endSession() {
+        suspend();
         publish(nobody('signedOut'));
         await Promise.allSettled([tokenStore.clear(), wipeAccountStorage()]);
     }
@@ -87,6 +92,7 @@ export function createSessionStore({ googleSignIn, tokenStore }, onExpired) {
 
     return {
         resume,
+        suspend,
         actions: { signIn, signOut, endSession },
         getState: () => state,
         subscribe(listener) {

@@ -23,8 +23,9 @@ export function SessionProvider({ apiUrl, children }) {
     }, [apiUrl, parts.httpAdapter]);
 
     useEffect(() => {
-        if (state.status === 'starting') store.resume();
-    }, [state.status, store]);
+        store.resume();
+        return store.suspend;
+    }, [store]);
 
     return (
         <QueryClientProvider client={state.queryClient}>

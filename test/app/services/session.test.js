@@ -29,6 +29,7 @@ async function startWithNoNetwork() {
 
 async function restart() {
     await settle();
+    store.suspend();
     await startWithNoNetwork();
 }
 
