@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageQuery } from './paging.js';
-import { person } from './people.js';
+import { person, standing } from './people.js';
 import { optionalText, searchText, text } from './text.js';
 import { id, queryValue } from './values.js';
 
@@ -112,6 +112,7 @@ export const participant = person.extend({
     paceGroupId: z.string().nullable(),
     attended: attended.describe('For hosts and the person alone'),
     message: z.string().nullable().describe('What they wrote with a request'),
+    standing: standing.nullable().describe('Given with each request'),
 });
 
 export const invitee = person.extend({

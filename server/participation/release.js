@@ -1,9 +1,10 @@
 import { canSee } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { notify } from '../notifications/notify.js';
+import { dropAbsentLeaders } from './paceGroups.js';
 import { fillSeats, isUpcoming, oncePerSeries, SEATS_TAKEN } from './seats.js';
 
-const HOLDS_A_PLACE = sql`p.status in ('going', 'waiting', 'invited', 'requested')`;
+export const HOLDS_A_PLACE = sql`p.status in ('going', 'waiting', 'invited', 'requested')`;
 
 async function tellHostsOfOpenSeats(tx, onceFullIds, actorId) {
     const openings = await tx.many(
@@ -39,15 +40,20 @@ export async function releasePlaces(tx, where, { status = 'left', actorId } = {}
     const activityIds = locked.map(({ id }) => id);
     const full = await tx.many(sql`
         select a.id from activities a where a.id = any(${activityIds}) and ${SEATS_TAKEN} >= a.capacity`);
+    await tx.run(sql`
+        delete from invitations i using activities a, participations p
+        where a.id = any(${activityIds}) and ${released}
+            and i.activity_id = a.id and i.invitee_id = p.user_id`);
     const people = await tx.many(
         oncePerSeries(sql`
             update participations p
             set status = ${status}, is_cohost = false, pace_group_id = null, message = null,
-                attended = null
+                pre_approved = false, attended = null
             from activities a
             where a.id = any(${activityIds}) and ${released}
             returning p.activity_id, p.user_id`),
     );
+    await dropAbsentLeaders(tx, activityIds);
     await fillSeats(tx, activityIds);
     await tellHostsOfOpenSeats(
         tx,

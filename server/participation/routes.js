@@ -1,26 +1,65 @@
-import { activityDetail } from '@turnout/rules/activities.js';
-import { readActivity } from '../activities/detail.js';
+import { pageOf } from '@turnout/rules/paging.js';
+import {
+    invitee,
+    inviteesQuery,
+    joinRequest,
+    newInvitations,
+    paceGroupChoice,
+    participant,
+    participantsQuery,
+} from '@turnout/rules/participation.js';
 import { idParams } from '../http/schemas.js';
-import { joinActivity, leaveActivity } from './joining.js';
-
-/** A handler that makes a change and answers with the activity as it then is. */
-const thenActivity = (change) => (request) =>
-    request.write(async (tx) => {
-        await change(tx, request.viewer, request.params.id);
-        return readActivity(tx, request.viewer, request.params.id);
-    });
+import { thenActivity, thenDone } from './changes.js';
+import { invitePeople } from './invitations.js';
+import { listInvitees } from './invitees.js';
+import { joinActivity, joinWaitlist, leaveActivity, switchPaceGroup } from './joining.js';
+import { listParticipants } from './participants.js';
 
 export default async function participationRoutes(app) {
-    const schema = { params: idParams('id'), response: { 200: activityDetail } };
-
     app.post(
         '/activities/:id/join',
-        { schema: { ...schema, summary: 'Join' } },
-        thenActivity(joinActivity),
+        thenActivity(joinActivity, { summary: 'Join, or ask to', body: joinRequest }),
+    );
+    app.post(
+        '/activities/:id/waitlist',
+        thenActivity(joinWaitlist, { summary: 'Join, or wait if it is full', body: joinRequest }),
     );
     app.post(
         '/activities/:id/leave',
-        { schema: { ...schema, summary: 'Leave' } },
-        thenActivity(leaveActivity),
+        thenActivity(leaveActivity, { summary: 'Give up a seat, place, request or invitation' }),
+    );
+    app.put(
+        '/activities/:id/pace-group',
+        thenActivity(switchPaceGroup, { summary: 'Pick my pace group', body: paceGroupChoice }),
+    );
+    app.post(
+        '/activities/:id/invitations',
+        thenDone(invitePeople, { summary: 'Invite people', body: newInvitations }),
+    );
+
+    app.get(
+        '/activities/:id/participants',
+        {
+            schema: {
+                summary: 'The people going, or for hosts those waiting or asking',
+                params: idParams('id'),
+                querystring: participantsQuery,
+                response: { 200: pageOf(participant) },
+            },
+        },
+        ({ viewer, params, query }) => listParticipants(app.db, viewer, params.id, query),
+    );
+
+    app.get(
+        '/activities/:id/invitees',
+        {
+            schema: {
+                summary: 'The friends whom I can invite',
+                params: idParams('id'),
+                querystring: inviteesQuery,
+                response: { 200: pageOf(invitee) },
+            },
+        },
+        ({ viewer, params, query }) => listInvitees(app.db, viewer, params.id, query),
     );
 }

@@ -16,6 +16,13 @@ export function peopleIn(activityIds, statuses) {
         where activity_id = any(${activityIds}) and status = any(${statuses})`;
 }
 
+/** A query for the ids of a stored activity's host and co-hosts. */
+export function hostsOf({ id, hostId }) {
+    return sql`
+        select user_id from participations
+        where activity_id = ${id} and (is_cohost or user_id = ${hostId})`;
+}
+
 /**
  * Wraps a statement that returns `activity_id` and `user_id`, and groups its people by activity.
  * Someone touched on several dates of a series is kept for the first alone, to be told once.
@@ -33,8 +40,11 @@ export function oncePerSeries(change) {
         group by activity_id, title, start_at`;
 }
 
-/** Gives each free seat to the first in line. Call it, holding the locks, whenever one may be free. */
-export async function fillSeats(tx, activityIds) {
+/**
+ * Gives each free seat to the first in line, and tells them unless they are in `silentFor`.
+ * Call it, holding the locks, whenever a seat may be free.
+ */
+export async function fillSeats(tx, activityIds, { silentFor = [] } = {}) {
     const promotions = await tx.many(
         oncePerSeries(sql`
             update participations p set status = 'going', joined_at = ${tx.now()}
@@ -50,6 +60,7 @@ export async function fillSeats(tx, activityIds) {
             returning p.activity_id, p.user_id`),
     );
     for (const { activityId, userIds } of promotions) {
-        await notify(tx, { type: 'waitlist_promoted', to: userIds, activityId });
+        const to = userIds.filter((userId) => !silentFor.includes(userId));
+        await notify(tx, { type: 'waitlist_promoted', to, activityId });
     }
 }

@@ -1,0 +1,26 @@
+// Route options for a change to the activity `:id`. Each change is called as
+// `change(tx, viewer, activityId, input)`, where `input` holds the body and the other parameters.
+import { activityDetail } from '@turnout/rules/activities.js';
+import { readActivity } from '../activities/detail.js';
+import { idParams, noContent } from '../http/schemas.js';
+
+function changeRoute(change, schema, response, answer) {
+    return {
+        schema: { params: idParams('id'), response, ...schema },
+        async handler(request, reply) {
+            const { viewer, params, body } = request;
+            const work = async (tx) => {
+                await change(tx, viewer, params.id, { ...body, ...params });
+                return answer?.(tx, viewer, params.id);
+            };
+            const result = await request.write(work, { alsoLock: params.userId });
+            return reply.status(result ? 200 : 204).send(result);
+        },
+    };
+}
+
+/** Answers with the activity as it then is. */
+export const thenActivity = (change, schema) =>
+    changeRoute(change, schema, { 200: activityDetail }, readActivity);
+
+export const thenDone = (change, schema) => changeRoute(change, schema, noContent);
