@@ -20,8 +20,32 @@ create table users (
         and suspended_at is null
     ) stored,
     -- Every word follows a space. The line break keeps a match from spanning name and handle.
-    search_text text generated always as (' ' || search_fold(display_name) || E'\n ' || handle) stored
+    search_text text collate "C" generated always as (
+        ' ' || search_fold(display_name) || E'\n ' || handle
+    ) stored,
+    home_cell integer generated always as (
+        floor((home_lat + 90) * 4)::integer * 1440 + floor((home_lng + 180) * 4)::integer % 1440
+    ) stored
 );
+
+create function text_pieces(value text, size integer) returns text[]
+    language sql immutable parallel safe
+    return array(
+        select substr(value, start, size) from generate_series(1, length(value) - size + 1) start
+    );
+
+-- Unlike pg_trgm's trigrams, these serve one or two characters, in any script and any locale.
+create function search_pieces(value text) returns text[]
+    language sql immutable parallel safe
+    return text_pieces(value, 1) || text_pieces(value, 2) || text_pieces(value, 3);
+
+-- Search reads the first for a rare name, and walks the second for a common one.
+create index users_by_pieces on users using gin (search_pieces(search_text))
+    with (gin_pending_list_limit = 256) where listed;
+create index users_listed on users (id) include (search_text, handle) where listed;
+
+create index users_by_cell on users (home_cell, created_at desc, id)
+    include (home_lat, home_lng, sports) where listed;
 
 create table sessions (
     id uuid primary key default gen_random_uuid(),
