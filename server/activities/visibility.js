@@ -13,26 +13,33 @@ function takesPart(viewerId, condition) {
         where own.activity_id = a.id and own.user_id = ${viewerId} and ${raw(condition)})`;
 }
 
+/** Whether the audience that the host chose holds the viewer. `options` are `shareAFriend`'s. */
+export function isInAudience(viewerId, options) {
+    return sql`case
+        when a.visibility = 'public' then true
+        when a.visibility = 'group' then ${isMember(viewerId, GROUP)}
+        when ${areFriends(viewerId, HOST)} then true
+        else a.visibility = 'friends_of_friends' and ${shareAFriend(viewerId, HOST, options)}
+    end`;
+}
+
 /** The visibility rule. */
-export function canSee(viewerId) {
+export function canSee(viewerId, options) {
     return sql`case
         when a.taken_down then false
         when a.host_id = ${viewerId} then true
         when ${blockedEitherWay(viewerId, HOST)} then false
         when a.orphaned then ${takesPart(viewerId, "own.status = 'going'")}
-        when a.visibility = 'public' then true
-        when a.visibility = 'group' then ${isMember(viewerId, GROUP)}
-        when ${areFriends(viewerId, HOST)} then true
-        else a.visibility = 'friends_of_friends' and ${shareAFriend(viewerId, HOST)}
+        else ${isInAudience(viewerId, options)}
     end`;
 }
 
 /** For lists: visible, and the viewer has hidden neither it nor its host. */
-export function isListedFor(viewerId) {
+export function isListedFor(viewerId, options) {
     return sql`case
         when ${hasHidden(viewerId, 'activity', sql`a.id`)} then false
         when ${hasHidden(viewerId, 'user', HOST)} then false
-        else ${canSee(viewerId)}
+        else ${canSee(viewerId, options)}
     end`;
 }
 
@@ -47,10 +54,13 @@ export function managingRole(viewerId) {
 
 /** Whether a viewer who can see it also gets its exact place, route, people and comments. */
 export function isInsider(viewerId) {
+    // Hosts and co-hosts are always going.
     return sql`(
         not a.needs_approval
-        or ${takesPart(viewerId, "own.status in ('going', 'waiting')")}
-        or ${managingRole(viewerId)} is not null)`;
+        or a.id in (
+            select own.activity_id from participations own
+            where own.user_id = ${viewerId} and own.status in ('going', 'waiting'))
+        or ${moderates(viewerId, GROUP)})`;
 }
 
 /** The pin and its distance from `origin`, as the viewer may know them. `insider` is a condition. */

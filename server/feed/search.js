@@ -13,7 +13,7 @@ function inBox(place, { west, south, east, north }) {
 }
 
 /** Turns the query that the Feed and the Map share into cells to read and a condition on `a`. */
-export function nearbySearch(viewer, query, now) {
+export function nearbySearch(viewer, query, now, options) {
     const origin = originOf(viewer, query);
     if (origin.lat === null) throw invalid({ lat: 'Send lat and lng, or set a home area' });
     const place = knownPlace(isInsider(viewer.id), origin);
@@ -26,7 +26,7 @@ export function nearbySearch(viewer, query, now) {
         conditions.push(sql`a.start_at >= ${from} and a.start_at < ${until}`);
     }
     if (query.box) conditions.push(inBox(place, query.box));
-    conditions.push(sql`${place.distanceKm} <= ${query.radius}`, isListedFor(viewer.id));
+    conditions.push(sql`${place.distanceKm} <= ${query.radius}`, isListedFor(viewer.id, options));
 
     return {
         origin,

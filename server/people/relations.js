@@ -6,7 +6,14 @@ export function areFriends(userId, otherId) {
         select from friends pair where pair.user_id = ${userId} and pair.friend_id = ${otherId})`;
 }
 
-export function shareAFriend(userId, otherId) {
+/** `inBulk` suits thousands of others: it gathers all of the user's friends of friends once. */
+export function shareAFriend(userId, otherId, { inBulk = false } = {}) {
+    if (inBulk) {
+        return sql`${otherId} in (
+            select theirs.friend_id from friends mine
+            join friends theirs on theirs.user_id = mine.friend_id
+            where mine.user_id = ${userId})`;
+    }
     // "is true" keeps this a walk over the other's friends. As a join, it would read all of the
     // viewer's friends again for each row.
     return sql`exists (
