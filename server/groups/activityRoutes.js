@@ -1,0 +1,56 @@
+import { activity } from '@turnout/rules/activities.js';
+import { activityListQuery } from '@turnout/rules/feed.js';
+import { newShare } from '@turnout/rules/groups.js';
+import { pageOf } from '@turnout/rules/paging.js';
+import { idParams, noContent } from '../http/schemas.js';
+import { listGroupActivities } from './activities.js';
+import { shareActivity, unshareActivity } from './shares.js';
+
+export default async function groupActivityRoutes(app) {
+    app.get(
+        '/groups/:id/activities',
+        {
+            schema: {
+                summary: 'Upcoming activities posted or shared to a group',
+                params: idParams('id'),
+                querystring: activityListQuery,
+                response: { 200: pageOf(activity) },
+            },
+        },
+        ({ viewer, params, query }) => listGroupActivities(app.db, viewer, params.id, query),
+    );
+
+    app.post(
+        '/activities/:id/shares',
+        {
+            config: { rateLimit: { perMinute: 60 } },
+            schema: {
+                summary: 'Share an activity to a group',
+                params: idParams('id'),
+                body: newShare,
+                response: noContent,
+            },
+        },
+        async (request, reply) => {
+            const { viewer, params, body } = request;
+            await request.write((tx) => shareActivity(tx, viewer, params.id, body.groupId));
+            return reply.status(204).send();
+        },
+    );
+
+    app.delete(
+        '/activities/:id/shares/:groupId',
+        {
+            schema: {
+                summary: "Take a shared activity off a group's page",
+                params: idParams('id', 'groupId'),
+                response: noContent,
+            },
+        },
+        async (request, reply) => {
+            const { viewer, params } = request;
+            await request.write((tx) => unshareActivity(tx, viewer, params.id, params.groupId));
+            return reply.status(204).send();
+        },
+    );
+}

@@ -1,0 +1,37 @@
+// What becomes of a person's activities and seats once they are out of a group.
+import { sql } from '../database/sql.js';
+import { notify } from '../notifications/notify.js';
+import { releasePlaces, releaseUnsighted } from '../participation/release.js';
+
+/**
+ * Only members host under a group's name. What they posted for its members is cancelled, since a
+ * host would keep seeing it, and what they posted for everyone goes on as their own.
+ */
+async function stopHosting(tx, { groupId, userId, actorId }) {
+    const hosted = sql`a.group_id = ${groupId} and a.host_id = ${userId}`;
+    await tx.run(sql`
+        update activities a set group_id = null, updated_at = ${tx.now()}
+        where ${hosted} and a.visibility = 'public' and a.start_at > ${tx.now()}`);
+}
+
+/** Ends the places that meet `where` (a condition on `a` and `p`), and tells their holders. */
+export async function takePlaces(tx, where) {
+    for (const { activityId, userIds, ...known } of await releasePlaces(tx, where)) {
+        await notify(tx, { type: 'seat_lost', to: userIds, activityId, known });
+    }
+}
+
+/** Someone who leaves keeps their seats in the group's public activities. */
+export async function afterLeaving(tx, groupId, userId) {
+    await stopHosting(tx, { groupId, userId, actorId: userId });
+    await releaseUnsighted(tx, sql`a.group_id = ${groupId} and p.user_id = ${userId}`);
+}
+
+/** Someone who is removed loses every seat, and nothing that they host stays on the group's page. */
+export async function afterRemoval(tx, groupId, userId, actorId) {
+    await stopHosting(tx, { groupId, userId, actorId });
+    await takePlaces(tx, sql`a.group_id = ${groupId} and p.user_id = ${userId}`);
+    await tx.run(sql`
+        delete from activity_shares share using activities a
+        where share.group_id = ${groupId} and a.id = share.activity_id and a.host_id = ${userId}`);
+}

@@ -1,0 +1,31 @@
+import { lockActivity } from '../activities/access.js';
+import { newRow, sql } from '../database/sql.js';
+import { conflict, forbidden } from '../http/errors.js';
+import { notify } from '../notifications/notify.js';
+import { requireUpcoming } from '../participation/joining.js';
+import { lockGroup, requireModerator } from './access.js';
+import { membersOf } from './roles.js';
+
+/** Lists a public activity on a group's page, and tells its members the first time. */
+export async function shareActivity(tx, viewer, activityId, groupId) {
+    const group = await lockGroup(tx, viewer, groupId);
+    const activity = await lockActivity(tx, viewer, activityId);
+    if (!group.myRole) throw forbidden('Join the group before you share to it');
+    if (activity.visibility !== 'public') {
+        throw conflict('not_public', 'Only an activity that everyone can see can be shared');
+    }
+    requireUpcoming(activity, tx.now());
+    if (activity.groupId === groupId) return;
+
+    const added = await tx.run(sql`
+        insert into activity_shares ${newRow({ groupId, activityId })} on conflict do nothing`);
+    if (added === 0) return;
+    const to = membersOf(groupId);
+    await notify(tx, { type: 'group_activity', to, actorId: viewer.id, activityId, groupId });
+}
+
+export async function unshareActivity(tx, viewer, activityId, groupId) {
+    requireModerator(await lockGroup(tx, viewer, groupId));
+    await tx.run(sql`
+        delete from activity_shares where group_id = ${groupId} and activity_id = ${activityId}`);
+}
