@@ -64,7 +64,7 @@ export const NAME_STYLES = {
     street: { fromZoom: 14, size: 10, weight: '400', paint: 'roadName', room: 8 },
 };
 
-export const NAME_FONT = 'system-ui, Roboto, Helvetica, Arial, sans-serif';
+export const NAME_FONT = 'Roboto, Helvetica, Arial, sans-serif';
 
 export function showsAt(zoom, { fromZoom = 7, toZoom = Infinity }) {
     return zoom >= fromZoom && zoom < toZoom;

@@ -1,1 +1,5 @@
+import { MapScreen } from '../../screens/map/MapScreen';
+
+export const tab = { name: 'Map', component: MapScreen, path: 'map', icon: 'map' };
+
 export const screens = [];
