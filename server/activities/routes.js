@@ -1,15 +1,26 @@
-import { activityDetail, newActivity } from '@turnout/rules/activities.js';
+import {
+    activityChanges,
+    activityDetail,
+    audienceLoss,
+    audienceQuery,
+    cancellation,
+    newActivity,
+} from '@turnout/rules/activities.js';
+import { originQuery } from '@turnout/rules/feed.js';
 import { createOnce, idempotencyHeaders } from '../http/idempotency.js';
 import { idParams } from '../http/schemas.js';
+import { countAudienceLoss } from './audience.js';
+import { cancelActivity } from './cancel.js';
 import { createActivity } from './create.js';
-import { readActivity } from './detail.js';
+import { readActivity, thenActivity } from './detail.js';
+import { editActivity } from './edit.js';
 
 export default async function activityRoutes(app) {
     app.post(
         '/activities',
         {
             schema: {
-                summary: 'Post an activity',
+                summary: 'Post an activity or a weekly series',
                 headers: idempotencyHeaders,
                 body: newActivity,
                 response: { 201: activityDetail },
@@ -31,9 +42,49 @@ export default async function activityRoutes(app) {
             schema: {
                 summary: 'One activity',
                 params: idParams('id'),
+                querystring: originQuery,
                 response: { 200: activityDetail },
             },
         },
-        ({ viewer, params }) => readActivity(app.db, viewer, params.id),
+        ({ viewer, params, query }) => readActivity(app.db, viewer, params.id, query),
+    );
+
+    app.patch(
+        '/activities/:id',
+        {
+            schema: {
+                summary: 'Edit one date, or it and all later ones',
+                params: idParams('id'),
+                body: activityChanges,
+                response: { 200: activityDetail },
+            },
+        },
+        thenActivity(editActivity),
+    );
+
+    app.post(
+        '/activities/:id/cancel',
+        {
+            schema: {
+                summary: 'Cancel one date, or it and all later ones',
+                params: idParams('id'),
+                body: cancellation,
+                response: { 200: activityDetail },
+            },
+        },
+        thenActivity(cancelActivity),
+    );
+
+    app.get(
+        '/activities/:id/audience-loss',
+        {
+            schema: {
+                summary: 'How many people another audience would leave out',
+                params: idParams('id'),
+                querystring: audienceQuery,
+                response: { 200: audienceLoss },
+            },
+        },
+        ({ viewer, params, query }) => countAudienceLoss(app.db, viewer, params.id, query),
     );
 }

@@ -2,9 +2,20 @@ create table series (
     id uuid primary key default gen_random_uuid(),
     host_id uuid not null references users on delete cascade,
     weekdays integer[] not null,
-    until_date date not null
+    until_date date not null,
+    -- The local start that new dates get. A date's own may have moved, or fallen in a skipped hour.
+    clock_time time(3) not null,
+    time_zone text not null,
+    -- Whether the host has yet to be told that it is running out.
+    ending_notice_due boolean not null default true
 );
 create index on series (host_id);
+create index on series (until_date) where ending_notice_due;
+
+-- Adding minutes, unlike adding days, does not depend on the session's zone, so it can be indexed.
+create function ends_at(start_at timestamptz, duration_min integer) returns timestamptz
+    language sql immutable parallel safe
+    return (start_at at time zone 'UTC' + make_interval(mins => duration_min)) at time zone 'UTC';
 
 create table activities (
     id uuid primary key default gen_random_uuid(),
@@ -34,6 +45,8 @@ create table activities (
     orphaned boolean not null default false,
     -- Nobody sees it, its host included.
     taken_down boolean not null default false,
+    -- Edited apart from its series, so not a model for new dates.
+    edited_alone boolean not null default false,
     -- Rises with each edit and cancellation; calendars read it as SEQUENCE.
     revision integer not null default 0,
     updated_at timestamptz(3) not null
@@ -41,6 +54,8 @@ create table activities (
 create index on activities (host_id, start_at, id);
 create index on activities (group_id, start_at, id) where group_id is not null;
 create index on activities (series_id, start_at, id) where series_id is not null;
+create index activities_to_complete on activities (ends_at(start_at, duration_min))
+    where status = 'scheduled';
 
 create table activity_shares (
     group_id uuid not null references groups on delete cascade,

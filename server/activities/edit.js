@@ -1,0 +1,107 @@
+import { isDeepStrictEqual } from 'node:util';
+import { AUDIENCE_FIELDS, phaseOf, TIME_AND_PLACE_FIELDS } from '@turnout/rules/activities.js';
+import { assignments, sql } from '../database/sql.js';
+import { conflict, invalid } from '../http/errors.js';
+import { admitRequests } from '../participation/approval.js';
+import { fillSeats } from '../participation/seats.js';
+import { moveBetween, movedStart } from '../series/localTimes.js';
+import { movePattern } from '../series/pattern.js';
+import { lockScope } from '../series/scope.js';
+import { setAttachments } from './attachments.js';
+import {
+    checkAudience,
+    requireAudienceRights,
+    requireMembership,
+    settleAudience,
+} from './audience.js';
+import { prepareFields } from './fields.js';
+import { tellParticipants } from './tellParticipants.js';
+
+const REFUSALS = {
+    cancelled: 'This activity was cancelled, so it cannot be edited',
+    completed: 'This activity is over, so it cannot be edited',
+};
+
+const idsOf = (edits) => edits.map(({ before }) => before.id);
+
+/** The edits that give one of these fields a new value. Each edit is one date, `before` and `after`. */
+const changing = (edits, names) =>
+    edits.filter(({ before, after }) =>
+        names.some((name) => !isDeepStrictEqual(before[name], after[name])),
+    );
+
+async function checkEdits(tx, viewer, activity, edits) {
+    for (const { after } of changing(edits, AUDIENCE_FIELDS)) {
+        requireAudienceRights(activity);
+        checkAudience(after);
+    }
+    const newGroupId = changing(edits, ['groupId'])[0]?.after.groupId;
+    if (newGroupId) await requireMembership(tx, viewer, newGroupId);
+
+    for (const { after } of changing(edits, ['capacity'])) {
+        if (after.status === 'scheduled' && after.goingCount > (after.capacity ?? Infinity)) {
+            const when = after.id === activity.id ? '' : ' on a later date';
+            throw invalid({ capacity: `${after.goingCount} people are already going${when}` });
+        }
+    }
+}
+
+async function writeEdits(tx, edits, columns) {
+    const values = assignments({
+        ...columns,
+        startAt: sql`edit.start_at`,
+        editedAlone: sql`edit.edited_alone`,
+        revision: sql`revision + 1`,
+        updatedAt: tx.now(),
+    });
+    await tx.run(sql`
+        update activities a set ${values}
+        from unnest(
+            ${idsOf(edits)}::uuid[],
+            ${edits.map(({ after }) => after.startAt)}::timestamptz[],
+            ${edits.map(({ after }) => after.editedAlone)}::boolean[]
+        ) edit (id, start_at, edited_alone)
+        where a.id = edit.id`);
+}
+
+/** Releases those who lost sight first, so that they are neither seated nor told of the change. */
+async function settlePeople(tx, viewer, edits, columns) {
+    const reaimed = changing(edits, AUDIENCE_FIELDS).map(({ before }) => before);
+    if (reaimed.length > 0) await settleAudience(tx, viewer, reaimed, columns);
+
+    const scheduled = edits.filter(({ after }) => after.status === 'scheduled');
+    await tellParticipants(tx, idsOf(changing(scheduled, TIME_AND_PLACE_FIELDS)), {
+        type: 'activity_changed',
+        statuses: ['going', 'waiting'],
+        actorId: viewer.id,
+    });
+
+    if (columns.needsApproval === false) await admitRequests(tx, idsOf(scheduled));
+    else await fillSeats(tx, idsOf(scheduled));
+}
+
+/** Writes the fields that were sent to one date, or to it and the later ones, in place. */
+export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
+    const { activity, dates, toTheEnd } = await lockScope(tx, viewer, activityId, scope);
+    const phase = phaseOf(activity, tx.now());
+    if (REFUSALS[phase]) throw conflict(phase, REFUSALS[phase]);
+
+    const { photoUrls, paceGroups, ...columns } = prepareFields(sent, tx.now(), activity);
+    const edited = { ...activity, ...columns, editedAlone: !toTheEnd };
+    const move = columns.startAt && moveBetween(activity, edited);
+    const edits = dates.map((before) => {
+        if (before.id === activityId) return { before, after: edited };
+        const startAt = move ? movedStart(before, move) : before.startAt;
+        return {
+            before,
+            after: { ...before, ...columns, startAt, editedAlone: before.editedAlone || !toTheEnd },
+        };
+    });
+    await checkEdits(tx, viewer, activity, edits);
+
+    const changed = photoUrls || paceGroups ? edits : changing(edits, Object.keys(columns));
+    await writeEdits(tx, changed, columns);
+    await setAttachments(tx, viewer, idsOf(edits), { photoUrls, paceGroups, editedId: activityId });
+    if (move && toTheEnd) await movePattern(tx, activity.seriesId, move);
+    await settlePeople(tx, viewer, changed, columns);
+}
