@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { moveBetween, movedStart, weeklyStarts } from '../../../server/series/localTimes.js';
 import { postActivity } from '../../support/activities.js';
 import { signUp } from '../../support/people.js';

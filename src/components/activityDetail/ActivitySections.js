@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { SectionCard } from '../common/SectionCard';
+import { OtherDatesSection } from '../series/OtherDatesSection';
+import { HostSection } from './HostSection';
+import { PlaceSection } from './PlaceSection';
+
+/** The cards below the summary. Until `isWhole`, only those that a list's copy can fill. */
+export function ActivitySections({ activity, isWhole }) {
+    return (
+        <View style={styles.sections}>
+            {activity.description && (
+                <SectionCard title="About" icon="document-text-outline">
+                    <AppText selectable>{activity.description}</AppText>
+                </SectionCard>
+            )}
+            <PlaceSection activity={activity} />
+            {activity.series && <OtherDatesSection activity={activity} />}
+            {activity.hostStanding && activity.myRole !== 'host' && (
+                <HostSection activity={activity} />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sections: { gap: spacing.md, padding: spacing.lg },
+});

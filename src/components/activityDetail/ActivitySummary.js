@@ -1,0 +1,42 @@
+import { isEditable, phaseOf } from '@turnout/rules/activities.js';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '../../constants/theme';
+import { Card } from '../common/Card';
+import { InlineNotice } from '../common/InlineNotice';
+import { JoinButton } from '../participation/JoinButton';
+import { ActivityHeading } from './ActivityHeading';
+import { ActivityMap } from './ActivityMap';
+import { FactGrid } from './FactGrid';
+import { HostTools } from './HostTools';
+
+const PHASE_NOTICES = {
+    started: { icon: 'pulse', message: 'Happening now.' },
+    cancelled: { tone: 'error', icon: 'close-circle', message: 'This activity was cancelled.' },
+    completed: {
+        tone: 'neutral',
+        icon: 'flag',
+        message: 'This activity is over. Comments and cheers stay open.',
+    },
+};
+
+/** The top of the screen: a photo or the map, and over its edge all that it takes to decide. */
+export function ActivitySummary({ activity, isWhole }) {
+    const now = new Date();
+    const notice = PHASE_NOTICES[phaseOf(activity, now)];
+    return (
+        <View>
+            <ActivityMap activity={activity} />
+            <Card style={styles.sheet}>
+                <ActivityHeading activity={activity} />
+                {notice && <InlineNotice {...notice} />}
+                <FactGrid activity={activity} />
+                {!notice && <JoinButton wide activity={activity} />}
+                {isEditable(activity, now) && <HostTools activity={activity} />}
+            </Card>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sheet: { gap: spacing.md, marginTop: -radius.sheet, borderRadius: radius.sheet },
+});

@@ -1,0 +1,18 @@
+import { ACTIVITY_LIMITS } from '@turnout/rules/activities.js';
+import { SectionCard } from '../common/SectionCard';
+import { TextField } from '../common/TextField';
+
+export function DetailsSection({ control }) {
+    return (
+        <SectionCard title="Details" icon="document-text-outline">
+            <TextField
+                multiline
+                control={control}
+                name="description"
+                label="Description (optional)"
+                placeholder="What to expect, what to bring, how to spot you"
+                limit={ACTIVITY_LIMITS.description.max}
+            />
+        </SectionCard>
+    );
+}

@@ -1,0 +1,50 @@
+import { DISTANCE_SPORTS } from '@turnout/rules/sports.js';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { MenuRow } from '../common/MenuRow';
+import { SwitchField } from '../common/SwitchField';
+
+/** What organisers need and most people don't. It starts open where any of it is in use. */
+export function MoreOptions({ control, activity }) {
+    const { defaultValues, errors } = useFormState({ control, name: ['paceGroups', 'route'] });
+    const { needsApproval, paceGroups, route } = defaultValues;
+    const [unfolded, setUnfolded] = useState(
+        needsApproval || paceGroups.length > 0 || Boolean(route),
+    );
+    const coversGround = DISTANCE_SPORTS.includes(useWatch({ control, name: 'sport' }));
+    const mustShow = Boolean(errors.paceGroups ?? errors.route);
+    if (mustShow && !unfolded) setUnfolded(true);
+
+    return (
+        <Card flush>
+            <MenuRow
+                icon="options-outline"
+                label="More options"
+                hint={coversGround ? 'Approval, pace groups and route' : 'Approve who joins'}
+                aria-expanded={unfolded}
+                right={
+                    <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="quiet" />
+                }
+                onPress={() => setUnfolded(!unfolded)}
+            />
+            {unfolded && (
+                <View style={styles.fields}>
+                    <SwitchField
+                        control={control}
+                        name="needsApproval"
+                        label="Needs approval"
+                        hint="People ask to join, and see only the area until you approve them."
+                    />
+                </View>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    fields: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
+});

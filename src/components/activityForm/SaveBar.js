@@ -1,0 +1,33 @@
+import { useFormContext } from 'react-hook-form';
+import { useOnline } from '../../hooks/useOnline';
+import { InlineNotice } from '../common/InlineNotice';
+import { PillButton } from '../common/PillButton';
+
+/** The form's button, below the reason that it is off or that its last try failed. */
+export function SaveBar({ label, saving: { isPending, error }, onPress }) {
+    const online = useOnline();
+    const { getValues } = useFormContext();
+    const besideAField = Object.keys(error?.fields ?? {}).some(
+        (name) => getValues(name) !== undefined,
+    );
+    const failed = online && Boolean(error) && !besideAField;
+    return (
+        <>
+            {!online && (
+                <InlineNotice
+                    tone="warning"
+                    icon="cloud-offline-outline"
+                    message="You're offline"
+                />
+            )}
+            {failed && <InlineNotice tone="error" message={error.message} />}
+            <PillButton
+                wide
+                label={failed ? 'Retry' : label}
+                loading={isPending}
+                disabled={!online}
+                onPress={onPress}
+            />
+        </>
+    );
+}
