@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { pageQuery } from './paging.js';
+import { peopleQuery } from './friends.js';
 import { person, standing } from './people.js';
-import { optionalText, searchText, text } from './text.js';
+import { optionalText, text } from './text.js';
 import { id, queryValue } from './values.js';
 
 export const PARTICIPATION_LIMITS = {
@@ -13,27 +13,6 @@ export const PARTICIPATION_LIMITS = {
     paceGroupLabel: { max: 40 },
     paceGroupPace: { max: 40 },
 };
-
-export const ROLL_CALL_LEAD_MIN = 30;
-
-export function isRollCallOpen({ status, startAt }, now) {
-    return status !== 'cancelled' && new Date(startAt) - now <= ROLL_CALL_LEAD_MIN * 60_000;
-}
-
-/** Whether people can still join, leave and be managed. */
-export function isOpen({ status, startAt }, now) {
-    return status === 'scheduled' && new Date(startAt) > now;
-}
-
-/** Whether the viewer has a seat, or has asked for one. */
-export function hasSignedUp({ myStatus }) {
-    return ['going', 'waiting', 'requested'].includes(myStatus);
-}
-
-/** Co-hosts manage everyone else, but not each other. */
-export function managesCohosts({ myRole }) {
-    return myRole === 'host' || myRole === 'moderator';
-}
 
 export const sameLabel = (one, other) => one.label.toLowerCase() === other.label.toLowerCase();
 
@@ -89,7 +68,7 @@ export const attendanceMark = z.object({
     attended: z.boolean('Say whether they came').nullable(),
 });
 
-export const participantsQuery = pageQuery.extend({
+export const participantsQuery = peopleQuery.extend({
     status: queryValue(
         z.enum(
             ['going', 'waiting', 'requested', 'invited'],
@@ -100,8 +79,6 @@ export const participantsQuery = pageQuery.extend({
         "For a group's moderators, also lists people across a block",
     ),
 });
-
-export const inviteesQuery = pageQuery.extend({ q: queryValue(searchText) });
 
 const attended = z.boolean().nullable();
 
@@ -141,10 +118,10 @@ export const participationDetail = {
         .nullable()
         .describe('Something else that the viewer is going to at the same time'),
     blockedPersonGoing: z.boolean(),
+    waitingCount: z.number(),
     heldSeatCount: z.number(),
     hosting: z
         .object({
-            waitingCount: z.number(),
             requestCount: z.number(),
             presentCount: z.number(),
             absentCount: z.number(),

@@ -3,7 +3,7 @@ import { sql } from '../database/sql.js';
 import { personJson } from '../people/person.js';
 import { hasBlocked, seesPerson } from '../people/relations.js';
 
-const SPAN = sql`tstzrange(a.start_at, a.start_at + make_interval(mins => a.duration_min))`;
+const SPAN = sql`tstzrange(a.start_at, ends_at(a.start_at, a.duration_min))`;
 
 function paceGroups(viewerId) {
     return sql`array_to_json(array(
@@ -41,7 +41,6 @@ function blockedPersonGoing(viewerId) {
 
 const HOSTING = sql`(
     select json_build_object(
-        'waitingCount', count(*) filter (where status = 'waiting'),
         'requestCount', count(*) filter (where status = 'requested'),
         'presentCount', count(*) filter (where attended),
         'absentCount', count(*) filter (where not attended),
@@ -62,6 +61,9 @@ export function participationColumns(viewer) {
         mine.attended as my_attendance,
         ${overlappingPlan(viewer.id)} as overlapping_plan,
         ${blockedPersonGoing(viewer.id)} as blocked_person_going,
+        (
+            select count(*) from participations where activity_id = a.id and status = 'waiting'
+        ) as waiting_count,
         (select count(*) from held_seats where activity_id = a.id) as held_seat_count,
         case when ${managingRole(viewer.id)} is not null then ${HOSTING} end as hosting`;
 }

@@ -1,31 +1,26 @@
+import { mayInvite } from '@turnout/rules/seats.js';
 import { accessActivity, requireManager } from '../activities/access.js';
-import { canSee } from '../activities/visibility.js';
+import { canSee, isInAudience } from '../activities/visibility.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { forbidden } from '../http/errors.js';
+import { BY_NAME, NAME_KEYS, nameMatches } from '../people/names.js';
 import { personColumns } from '../people/person.js';
 import { hasHidden, seesPerson } from '../people/relations.js';
 
 const PAST_ACTIVITIES_READ = 100;
 
-const NAME_KEYS = [
-    ['displayName', 'u.display_name collate "und-x-icu"', 'text'],
-    ['id', 'u.id', 'uuid'],
-];
-const BY_NAME = pagedBy(NAME_KEYS);
 const BEST_FIRST = pagedBy([['rank', '-known.times_together', 'bigint'], ...NAME_KEYS]);
 
 const PERSON = sql`u.id`;
 
 export function requireInviter(activity) {
-    if (activity.myStatus !== 'going' && !activity.myRole) {
-        throw forbidden('Join before you invite others');
-    }
+    if (!mayInvite(activity)) throw forbidden('Join before you invite others');
 }
 
 /** Whether the person `u` can see the activity `a`, leaving out blocks that are not the viewer's. */
 export function mayBeInvited(viewer) {
-    return sql`(${seesPerson(viewer.id, 'u')} and (u.id = a.host_id or ${canSee(PERSON)}))`;
+    return sql`(${seesPerson(viewer.id, 'u')} and (u.id = a.host_id or ${isInAudience(PERSON)}))`;
 }
 
 /** A query for the people whom the viewer has done this sport with, one row for each time. */
@@ -65,7 +60,7 @@ export async function listInvitees(db, viewer, activityId, { q, ...page }) {
         join users u on u.id = f.friend_id
         join activities a on a.id = ${activityId}
         left join participations p on p.activity_id = a.id and p.user_id = u.id
-        where f.user_id = ${viewer.id} and ${mayBeInvited(viewer)} and ${q ? sql`strpos(u.search_text, search_fold(${q})) > 0` : sql`true`}
+        where f.user_id = ${viewer.id} and ${mayBeInvited(viewer)} and ${nameMatches(q)}
             and ${BY_NAME.after(page)}
         ${BY_NAME.take(page)}`);
     return BY_NAME.toPage(rows, page);

@@ -1,5 +1,5 @@
 import { isFull } from '@turnout/rules/activities.js';
-import { hasSignedUp, isOpen } from '@turnout/rules/participation.js';
+import { hasSignedUp, isOpen } from '@turnout/rules/seats.js';
 import { lockActivity } from '../activities/access.js';
 import { newRow, sql } from '../database/sql.js';
 import { conflict } from '../http/errors.js';

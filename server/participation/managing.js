@@ -1,4 +1,4 @@
-import { managesCohosts } from '@turnout/rules/participation.js';
+import { managesCohosts } from '@turnout/rules/seats.js';
 import { lockActivity, requireManager } from '../activities/access.js';
 import { sql } from '../database/sql.js';
 import { moderates } from '../groups/roles.js';

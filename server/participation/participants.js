@@ -2,6 +2,7 @@ import { accessActivity, requireManager } from '../activities/access.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { forbidden } from '../http/errors.js';
+import { nameMatches } from '../people/names.js';
 import { personColumns } from '../people/person.js';
 import { seesPerson } from '../people/relations.js';
 import { standingJson } from '../people/standing.js';
@@ -23,7 +24,7 @@ export async function listParticipants(
     db,
     viewer,
     activityId,
-    { status = 'going', manage, ...page },
+    { status = 'going', manage, q, ...page },
 ) {
     const activity = await accessActivity(db, viewer, activityId);
     requireSightOf(activity, status);
@@ -37,7 +38,7 @@ export async function listParticipants(
             ${status === 'requested' ? standingJson(viewer.id, 'u') : sql`null`} as standing
         from participations p join users u on u.id = p.user_id
         where p.activity_id = ${activityId} and p.status = ${status} and ${shown}
-            and ${BY_TURN.after(page)}
+            and ${nameMatches(q)} and ${BY_TURN.after(page)}
         ${BY_TURN.take(page)}`);
     return BY_TURN.toPage(rows, page);
 }

@@ -1,4 +1,4 @@
-import { isRollCallOpen, ROLL_CALL_LEAD_MIN } from '@turnout/rules/participation.js';
+import { isRollCallOpen, ROLL_CALL_LEAD_MIN } from '@turnout/rules/seats.js';
 import { lockActivity, requireManager } from '../activities/access.js';
 import { sql } from '../database/sql.js';
 import { conflict, notFound } from '../http/errors.js';

@@ -1,7 +1,7 @@
+import { peopleQuery } from '@turnout/rules/friends.js';
 import { pageOf } from '@turnout/rules/paging.js';
 import {
     invitee,
-    inviteesQuery,
     joinRequest,
     newInvitations,
     paceGroupChoice,
@@ -56,7 +56,7 @@ export default async function participationRoutes(app) {
             schema: {
                 summary: 'The friends whom I can invite',
                 params: idParams('id'),
-                querystring: inviteesQuery,
+                querystring: peopleQuery,
                 response: { 200: pageOf(invitee) },
             },
         },

@@ -1,49 +1,46 @@
-import { isPast } from 'date-fns';
-import { StyleSheet } from 'react-native';
+import { isFull } from '@turnout/rules/activities.js';
+import { mayJoin } from '@turnout/rules/seats.js';
+import { useState } from 'react';
 import { useJoin } from '../../hooks/participation/useJoin';
 import { useMe } from '../../hooks/useMe';
 import { useOnline } from '../../hooks/useOnline';
-import { FactPill } from '../common/FactPill';
-import { PillButton } from '../common/PillButton';
+import { AskToJoinSheet } from './AskToJoinSheet';
+import { JoinPanel } from './JoinPanel';
+import { JoinPill } from './JoinPill';
+import { PaceGroupSheet } from './PaceGroupSheet';
 
-const MY_STATES = {
-    going: { label: 'Going', icon: 'checkmark-circle', tone: 'success' },
-    waiting: { label: 'On the waitlist', icon: 'hourglass-outline', tone: 'warning' },
-    requested: { label: 'Requested', icon: 'hourglass-outline', tone: 'warning' },
-    removed: { label: 'Removed' },
-};
-
-/** What to show in place of Join, or null where the person can join. */
-function stateOf(activity, myId) {
-    if (activity.status === 'cancelled')
-        return { label: 'Cancelled', icon: 'close-circle', tone: 'error' };
-    if (activity.status === 'completed') return { label: 'Finished', icon: 'flag' };
-    if (activity.hostId === myId) return { label: 'Hosting', icon: 'star', tone: 'info' };
-    return MY_STATES[activity.myStatus] ?? (isPast(activity.startAt) ? { label: 'Started' } : null);
-}
-
-/** A card's pill: Join, or where the person stands. */
-export function JoinButton({ activity }) {
+/** Join, or where the person stands: a card's pill, or with `wide` the main action of a screen. */
+export function JoinButton({ activity, wide = false }) {
     const me = useMe();
     const online = useOnline();
-    const join = useJoin(activity.id);
-    const state = stateOf(activity, me.id);
-    if (state) return <FactPill {...state} style={styles.state} />;
+    const [sheet, setSheet] = useState(null);
+    const { join, isJoining } = useJoin(activity.id, {
+        onSignedUp: ({ hasPaceGroups }) => setSheet(hasPaceGroups ? 'paceGroup' : null),
+    });
+    const close = () => setSheet(null);
 
-    const label = activity.needsApproval ? 'Ask to join' : 'Join';
+    const invited = activity.myStatus === 'invited';
+    const action =
+        activity.approximate && !invited
+            ? { label: 'Ask to join', onPress: () => setSheet('ask') }
+            : { label: invited ? 'Accept invite' : 'Join', onPress: () => join() };
+    // A seat that looks free shows as taken from the tap on.
+    const seemsSeated =
+        isJoining && mayJoin(activity) && !activity.approximate && !isFull(activity);
+    const shown = seemsSeated ? { ...activity, myStatus: 'going' } : activity;
+    const Face = wide ? JoinPanel : JoinPill;
+
     return (
-        <PillButton
-            small
-            label={activity.myStatus === 'invited' ? 'Accept invite' : label}
-            loading={join.isPending}
-            disabled={!online}
-            onPress={() => join.mutate()}
-            style={styles.join}
-        />
+        <>
+            <Face
+                activity={shown}
+                isHost={activity.hostId === me.id}
+                action={mayJoin(shown) && { ...action, loading: isJoining, disabled: !online }}
+            />
+            {sheet === 'ask' && (
+                <AskToJoinSheet onAsk={join} isAsking={isJoining} onClose={close} />
+            )}
+            {sheet === 'paceGroup' && <PaceGroupSheet activityId={activity.id} onClose={close} />}
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    state: { alignSelf: 'center', minHeight: 32, paddingHorizontal: 12 },
-    join: { minWidth: 84 },
-});

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { usePeopleOf } from '../../hooks/participation/usePeopleOf';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Tappable } from '../common/Tappable';
+
+/** A strip of the first people going. The activity's own few stand in until it loads. */
+export function GoingFaces({ activity }) {
+    const navigation = useNavigation();
+    const going = usePeopleOf(activity.id, 'participants');
+    const people = going.data ? going.items : activity.goingPreview;
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.strip}
+        >
+            {people.map((person) => (
+                <Tappable
+                    key={person.id}
+                    label={person.displayName}
+                    onPress={() => navigation.navigate('Person', { userId: person.id })}
+                    style={styles.face}
+                >
+                    <Avatar person={person} size={48} ring={Boolean(person.role)} />
+                    <AppText variant="caption" center numberOfLines={2} style={styles.name}>
+                        {person.displayName}
+                    </AppText>
+                </Tappable>
+            ))}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    strip: { gap: spacing.sm },
+    face: { width: 64, alignItems: 'center', gap: spacing.xs },
+    name: { alignSelf: 'stretch' },
+});
