@@ -73,6 +73,11 @@ export default defineConfig([
         rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
     },
     { files: ['**/*.cjs'], languageOptions: { sourceType: 'commonjs', globals: globals.node } },
+    // Playwright reads a fixture's needs from its first parameter, even when it has none.
+    {
+        files: ['test/browser/**'],
+        rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
+    },
     { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
     { files: ['dev/**', 'bench/**', '.ci/**', 'server/main.js'], rules: { 'no-console': 'off' } },
 ]);
