@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { originQuery } from './feed.js';
 import { latitude, longitude } from './geo.js';
 import { pageQuery } from './paging.js';
-import { person } from './people.js';
+import { person, standing } from './people.js';
 import { sport } from './sports.js';
 import { searchText, text } from './text.js';
 import { id, queryValue } from './values.js';
@@ -68,6 +68,28 @@ export const groupMember = person.extend({
     status: z.literal('active'),
     joinedAt: z.date(),
 });
+
+const joinRequest = person.extend({
+    kind: z.literal('request'),
+    waitingSince: z.date(),
+    wasRemoved: z.boolean(),
+    standing,
+});
+
+const reportedComment = z.object({
+    kind: z.literal('comment'),
+    waitingSince: z.date(),
+    id: z.string(),
+    author: person,
+    body: z.string(),
+    hidden: z.boolean(),
+    activityId: z.string(),
+    activityTitle: z.string(),
+    reportCount: z.number(),
+    reasons: z.array(z.string()),
+});
+
+export const queueItem = z.discriminatedUnion('kind', [joinRequest, reportedComment]);
 
 export const isModerator = ({ myRole }) => myRole === 'owner' || myRole === 'moderator';
 

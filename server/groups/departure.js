@@ -1,4 +1,5 @@
 // What becomes of a person's activities and seats once they are out of a group.
+import { cancelActivities } from '../activities/cancel.js';
 import { sql } from '../database/sql.js';
 import { notify } from '../notifications/notify.js';
 import { releasePlaces, releaseUnsighted } from '../participation/release.js';
@@ -9,6 +10,7 @@ import { releasePlaces, releaseUnsighted } from '../participation/release.js';
  */
 async function stopHosting(tx, { groupId, userId, actorId }) {
     const hosted = sql`a.group_id = ${groupId} and a.host_id = ${userId}`;
+    await cancelActivities(tx, sql`${hosted} and a.visibility = 'group'`, { actorId });
     await tx.run(sql`
         update activities a set group_id = null, updated_at = ${tx.now()}
         where ${hosted} and a.visibility = 'public' and a.start_at > ${tx.now()}`);

@@ -1,3 +1,4 @@
+import { cancelActivities } from '../activities/cancel.js';
 import { assignments, newRow, sql } from '../database/sql.js';
 import { lockGroup, requireModerator, requireOwner } from './access.js';
 import { takePlaces } from './departure.js';
@@ -41,6 +42,7 @@ export async function removeGroup(tx, groupId, { actorId } = {}) {
             and p.user_id <> a.host_id and not ${isMember(sql`p.user_id`, groupId)}`);
     // People without a seat are about to lose sight of it, so their notice has to stand alone.
     await takePlaces(tx, sql`${groupOnly} and p.status <> 'going'`);
+    await cancelActivities(tx, groupOnly, { actorId });
     await tx.run(sql`update activities a set orphaned = true where ${groupOnly}`);
     await tx.run(sql`delete from groups where id = ${groupId}`);
 }

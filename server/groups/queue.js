@@ -4,7 +4,7 @@ import { sql } from '../database/sql.js';
 /** A query for the people who ask to join. */
 export function joinRequests(groupId) {
     return sql`
-        select m.user_id, m.joined_at as asked_at, m.was_removed
+        select m.user_id as id, m.joined_at as waiting_since, m.was_removed
         from group_members m join users asker on asker.id = m.user_id
         where m.group_id = ${groupId} and m.status = 'requested' and asker.listed`;
 }
@@ -16,7 +16,7 @@ export function joinRequests(groupId) {
 export function reportedComments(moderatorId, groupId) {
     return sql`
         select c.id, c.author_id, c.body, c.hidden, c.activity_id, a.title as activity_title,
-            min(r.created_at) as reported_at, count(*) as report_count,
+            min(r.created_at) as waiting_since, count(*) as report_count,
             array_agg(distinct r.reason) as reasons
         from reports r
         join comments c on c.id = r.target_id

@@ -15,3 +15,8 @@ export async function createGroup(owner, { members = [], ...fields } = {}) {
     }
     return group;
 }
+
+export const groupPath = ({ id }, ...rest) => ['/groups', id, ...rest].join('/');
+
+export const appointModerator = (owner, group, member) =>
+    owner.patch(groupPath(group, 'members', member.id), { role: 'moderator' });
