@@ -1,4 +1,4 @@
-import { startOfToday } from 'date-fns';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 

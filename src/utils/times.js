@@ -1,10 +1,8 @@
-import {
-    differenceInCalendarDays,
-    differenceInMinutes,
-    isSameYear,
-    lightFormat,
-    set,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
+import { set } from 'date-fns/set';
 import { getCalendars } from 'expo-localization';
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

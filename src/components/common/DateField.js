@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useController } from 'react-hook-form';
 import { atClockTime, toDayString } from '../../utils/times';
 import { DateInput } from './DateInput';

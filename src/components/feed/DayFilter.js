@@ -1,4 +1,9 @@
-import { addDays, addYears, isWeekend, isWithinInterval, parseISO, startOfToday } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
+import { isWeekend } from 'date-fns/isWeekend';
+import { isWithinInterval } from 'date-fns/isWithinInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfToday } from 'date-fns/startOfToday';
 import { formatDay, toDayString } from '../../utils/times';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { DateInput } from '../common/DateInput';
