@@ -10,7 +10,6 @@ export const TOUCH_TARGET = 44;
 const sharedColors = {
     gradient: ['#D81B60', '#AD1457'],
     onGradient: '#FFFFFF',
-    gradientWash: 'rgba(0, 0, 0, 0.16)',
     scrim: 'rgba(0, 0, 0, 0.5)',
     photoGround: '#000000',
     // Scanners need dark modules on white, whatever the appearance.

@@ -22,7 +22,7 @@ export function SportBadge({ sport, otherLabel }) {
 
 const styles = StyleSheet.create({
     badge: {
-        maxWidth: 150,
+        maxWidth: 128,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.xs,

@@ -7,8 +7,8 @@ import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
-// Taller than the tab bar, and than a pinned footer.
-const CLEARANCE = 88;
+// Clear of the tab bar and the floating button, and of a pinned footer.
+const CLEARANCE = 136;
 
 /** A brief message near the foot of the screen. Without an action, touches pass through it. */
 export function Toast({ message, action, dismiss }) {
