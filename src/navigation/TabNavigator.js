@@ -41,5 +41,12 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
     // The label may use its tab's padding, so that "Notifications" fits a 320-point screen.
-    label: { minWidth: 64, fontSize: 10, lineHeight: 14, fontWeight: '600', letterSpacing: -0.1 },
+    label: {
+        minWidth: 64,
+        fontFamily: 'System',
+        fontSize: 10,
+        lineHeight: 14,
+        fontWeight: '600',
+        letterSpacing: -0.1,
+    },
 });

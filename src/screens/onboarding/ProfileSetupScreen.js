@@ -9,6 +9,7 @@ import { useProfileForm } from '../../hooks/session/useProfileForm';
 import { useSaveProfile } from '../../hooks/session/useSaveProfile';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSession } from '../../hooks/useSession';
+import { useToast } from '../../hooks/useToast';
 import { suggestHandle } from '../../utils/suggestHandle';
 
 const LEAVE_QUESTION = {
@@ -20,6 +21,7 @@ const LEAVE_QUESTION = {
 export function ProfileSetupScreen() {
     const { signOut } = useSession();
     const confirm = useConfirm();
+    const toast = useToast();
     const form = useProfileForm(profileSetup);
     const save = useSaveProfile(form);
     const suggestion = useRef('');
@@ -30,6 +32,11 @@ export function ProfileSetupScreen() {
         if (typedOwnHandle) return;
         suggestion.current = suggestHandle(name);
         form.setValue('handle', suggestion.current, { shouldValidate: form.formState.isSubmitted });
+    }
+
+    // A text field with an error takes the focus and scrolls into view, but the map cannot.
+    function pointOutHome({ displayName, handle, home }) {
+        if (home && !displayName && !handle) toast('Choose your home area to continue');
     }
 
     async function leave() {
@@ -53,7 +60,7 @@ export function ProfileSetupScreen() {
                 wide
                 label="Get started"
                 loading={save.isPending}
-                onPress={form.handleSubmit((profile) => save.mutate(profile))}
+                onPress={form.handleSubmit((profile) => save.mutate(profile), pointOutHome)}
             />
         </Screen>
     );

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     wordmark: { marginTop: spacing.xl, fontSize: 56, lineHeight: 68, letterSpacing: -2 },
-    promise: { maxWidth: 260 },
+    promise: { maxWidth: 220 },
     panel: {
         gap: spacing.md,
         padding: spacing.xl,
