@@ -26,7 +26,7 @@ export const personProfile = relatedPerson.extend({
     memberSince: z.date(),
     sports: z.array(sport),
     friendCount: z.number(),
-    mutualFriends: z.array(person).describe('The first few, by name'),
+    mutualFriends: z.array(person).describe('Up to 20 of them, by name'),
     hidden: z.boolean().describe('The viewer has hidden what this person posts'),
 });
 

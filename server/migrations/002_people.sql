@@ -23,9 +23,7 @@ create table users (
     search_text text collate "C" generated always as (
         ' ' || search_fold(display_name) || E'\n ' || handle
     ) stored,
-    home_cell integer generated always as (
-        floor((home_lat + 90) * 4)::integer * 1440 + floor((home_lng + 180) * 4)::integer % 1440
-    ) stored
+    home_cell integer generated always as (grid_cell(home_lat, home_lng)) stored
 );
 
 create function text_pieces(value text, size integer) returns text[]
@@ -46,6 +44,7 @@ create index users_listed on users (id) include (search_text, handle) where list
 
 create index users_by_cell on users (home_cell, created_at desc, id)
     include (home_lat, home_lng, sports) where listed;
+create index users_gone on users (id) where not listed and handle is not null;
 
 create table sessions (
     id uuid primary key default gen_random_uuid(),
@@ -67,6 +66,10 @@ create table friendships (
     check (requester_id <> addressee_id)
 );
 create index on friendships (addressee_id);
+create index friendships_sent on friendships (requester_id, created_at, id)
+    where status <> 'accepted' and not withdrawn;
+create index friendships_received on friendships (addressee_id, created_at, id)
+    where status <> 'accepted' and not withdrawn;
 
 -- Each accepted friendship, once in each direction, so that "my friends" is one index range.
 create table friends (

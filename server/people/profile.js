@@ -6,7 +6,7 @@ import { isUpcoming } from '../participation/seats.js';
 import { requirePerson } from './access.js';
 import { personJson } from './person.js';
 import { hasHidden, seesPerson } from './relations.js';
-import { hostedCount, mutualFriends } from './standing.js';
+import { friendsOf, hostedCount, mutualFriends } from './standing.js';
 
 const MUTUAL_FRIENDS_SHOWN = 20;
 
@@ -16,13 +16,12 @@ export async function readProfile(db, viewer, userId) {
             select ${relatedPersonColumns(viewer.id)}, u.sports, u.created_at as member_since,
                 ${hostedCount('u')} as hosted_count,
                 ${hasHidden(viewer.id, 'user', sql`u.id`)} as hidden,
-                (
-                    select count(*) from friends join users friend on friend.id = friend_id
-                    where user_id = u.id and friend.listed
-                ) as friend_count,
+                (select count(*) from (${friendsOf(sql`u.id`)}) friend) as friend_count,
                 array_to_json(array(
-                    select ${personJson('mutual')} ${mutualFriends(viewer.id, 'u')}
-                    order by mutual.search_text limit ${MUTUAL_FRIENDS_SHOWN}
+                    select ${personJson('mutual')}
+                    from (${mutualFriends(viewer.id, 'u')} limit ${MUTUAL_FRIENDS_SHOWN}) shown
+                    join users mutual on mutual.id = shown.friend_id
+                    order by mutual.search_text
                 )) as mutual_friends
             from users u where u.id = ${userId} and ${seesPerson(viewer.id, 'u')}`),
     );

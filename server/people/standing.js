@@ -2,18 +2,26 @@
 import { raw, sql } from '../database/sql.js';
 import { areFriends } from './relations.js';
 
-/** The `from` and `where` of a query over the friends that both have, aliased `mutual`. */
+/** A query for the ids of a person's friends, but for any who are deleted or suspended. */
+export function friendsOf(userId) {
+    // Reading the few who are gone is far quicker than looking up every friend.
+    return sql`
+        select theirs.friend_id from friends theirs
+        where theirs.user_id = ${userId}
+            and theirs.friend_id not in (select id from users where not listed and handle is not null)`;
+}
+
+/** A query for the ids of the friends that both have. */
 export function mutualFriends(viewerId, alias) {
-    const user = raw(alias);
+    const userId = sql`${raw(alias)}.id`;
     // "is true" reads the viewer's friends once for a whole list, not once for each of its rows.
     return sql`
-        from friends theirs join users mutual on mutual.id = theirs.friend_id
-        where theirs.user_id = ${user}.id and ${user}.id <> ${viewerId} and mutual.listed
+        ${friendsOf(userId)} and ${userId} <> ${viewerId}
             and ${areFriends(viewerId, sql`theirs.friend_id`)} is true`;
 }
 
 export function mutualFriendCount(viewerId, alias) {
-    return sql`(select count(*) ${mutualFriends(viewerId, alias)})`;
+    return sql`(select count(*) from (${mutualFriends(viewerId, alias)}) mutual)`;
 }
 
 export function hostedCount(alias) {

@@ -5,8 +5,9 @@ import { originOf } from '../activities/view.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { cellsAround } from '../feed/grid.js';
-import { relatedPersonColumns } from '../friends/status.js';
+import { relatedPersonColumns, SENDER_WAITS } from '../friends/status.js';
 import { blockedEitherWay, hasHidden } from './relations.js';
+import { friendsOf } from './standing.js';
 
 const FRIENDS_FOLLOWED = 60;
 const FRIENDS_OF_EACH = 100;
@@ -28,8 +29,8 @@ function isStranger(viewerId) {
             select friend_id from friends where user_id = ${viewerId}
             union all
             select case when requester_id = ${viewerId} then addressee_id else requester_id end
-            from friendships
-            where ${viewerId} in (requester_id, addressee_id) and status <> 'accepted' and not withdrawn)
+            from friendships f
+            where ${viewerId} in (requester_id, addressee_id) and ${SENDER_WAITS})
         and (${blockedEitherWay(viewerId, sql`u.id`)} or ${hasHidden(viewerId, 'user', sql`u.id`)}) is false)`;
 }
 
@@ -37,11 +38,7 @@ function friendsOfFriends(viewerId) {
     return sql`
         select * from (
             select theirs.friend_id as id, count(*) as links
-            from (
-                select friend_id from friends
-                where user_id = ${viewerId} and (select listed from users where id = friend_id)
-                order by friend_id limit ${FRIENDS_FOLLOWED}
-            ) mine
+            from (${friendsOf(viewerId)} order by friend_id limit ${FRIENDS_FOLLOWED}) mine
             cross join lateral (
                 select friend_id from friends where user_id = mine.friend_id
                 order by friend_id limit ${FRIENDS_OF_EACH}

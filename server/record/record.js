@@ -29,7 +29,7 @@ function attendedBy(viewerId, now) {
         join activities a on a.id = mine.activity_id
             and mine.user_id = ${viewerId} and mine.status = 'going' and mine.attended is not false
             and a.status <> 'cancelled' and not a.taken_down
-            and a.start_at + make_interval(mins => a.duration_min) <= ${now}`;
+            and ends_at(a.start_at, a.duration_min) <= ${now}`;
 }
 
 function listPartners(db, viewer) {

@@ -1,3 +1,5 @@
+import { SPORTS } from '../constants/sports';
+import { formatTimeAgo } from './times';
 import { plural } from './words';
 
 /** "Member since Mar 2026". */
@@ -22,4 +24,19 @@ export function formatStanding({ memberSince, hostedCount, mutualFriendCount }) 
         `${plural(hostedCount, 'activity', 'activities')} hosted`,
         formatMutualFriends(mutualFriendCount),
     ]);
+}
+
+/** Why someone is suggested: "2 mutual friends · In common: Run, Padel · Nearby". */
+export function formatReasons({ mutualFriendCount, sharedSports }) {
+    const sports = sharedSports.map((sport) => SPORTS[sport].label).join(', ');
+    return joinFacts([
+        formatMutualFriends(mutualFriendCount),
+        sports && `In common: ${sports}`,
+        'Nearby',
+    ]);
+}
+
+/** "@maya · 3 h ago". */
+export function formatRequest({ person, createdAt }) {
+    return joinFacts([`@${person.handle}`, formatTimeAgo(createdAt)]);
 }

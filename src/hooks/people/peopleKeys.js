@@ -10,3 +10,12 @@ export const KEYS_OF_SIGHT = [
     queryKeys.groups,
     queryKeys.notifications,
 ];
+
+export const peopleKeys = {
+    search: [...queryKeys.people, 'search'],
+    suggestions: [...queryKeys.people, 'suggestions'],
+    friends: [...queryKeys.people, 'friends'],
+    requests: [...queryKeys.people, 'requests'],
+    blocked: [...queryKeys.people, 'blocked'],
+    record: [...queryKeys.people, 'record'],
+};

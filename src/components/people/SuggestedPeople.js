@@ -1,0 +1,30 @@
+import { useSuggestedPeople } from '../../hooks/people/usePeopleLists';
+import { formatReasons } from '../../utils/people';
+import { PagedList } from '../common/PagedList';
+import { FriendButton } from './FriendButton';
+import { PersonCard } from './PersonCard';
+
+const EMPTY = {
+    icon: 'compass-outline',
+    title: 'No suggestions yet',
+    message: 'People near your home area show up here as they join. Search for someone you know.',
+};
+
+const renderItem = ({ item }) => (
+    <PersonCard
+        person={item}
+        note={formatReasons(item)}
+        right={<FriendButton small person={item} />}
+    />
+);
+
+export function SuggestedPeople() {
+    return (
+        <PagedList
+            list={useSuggestedPeople()}
+            skeleton="row"
+            empty={EMPTY}
+            renderItem={renderItem}
+        />
+    );
+}
