@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, TOUCH_TARGET } from '../../constants/theme';
+import { hostName } from '../../utils/activityFacts';
 import { thumbnailOf } from '../../utils/photos';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -40,7 +41,7 @@ export const ActivityCard = memo(function ActivityCard({
                 <View style={styles.row}>
                     <Avatar person={host} size={28} />
                     <AppText variant="label" numberOfLines={1} style={styles.fill}>
-                        {host?.displayName ?? 'Former member'}
+                        {hostName(activity)}
                         {groupName ? (
                             <AppText variant="small" tone="quiet">{` · ${groupName}`}</AppText>
                         ) : null}

@@ -1,13 +1,13 @@
 import { PACE_LEVELS } from '../../constants/paceLevels';
 import { VISIBILITIES } from '../../constants/visibilities';
-import { formatDistance } from '../../utils/distances';
+import { describeDistance } from '../../utils/activityFacts';
 import { formatClock, formatDayAndClock } from '../../utils/times';
 import { FactPill } from '../common/FactPill';
 import { PillRow } from '../common/PillRow';
 
 /** When an activity is, how far away and how hard, and its audience where that is limited. */
 export function ActivityPills({ activity, hideDay }) {
-    const { startAt, distanceKm, approximate, paceText, visibility } = activity;
+    const { startAt, distanceKm, paceText, visibility } = activity;
     const pace = PACE_LEVELS[activity.paceLevel];
     const audience = VISIBILITIES[visibility];
     return (
@@ -17,10 +17,7 @@ export function ActivityPills({ activity, hideDay }) {
                 label={hideDay ? formatClock(startAt) : formatDayAndClock(startAt)}
             />
             {distanceKm !== null && (
-                <FactPill
-                    icon="navigate-outline"
-                    label={`${approximate ? 'About ' : ''}${formatDistance(distanceKm)} away`}
-                />
+                <FactPill icon="navigate-outline" label={describeDistance(activity)} />
             )}
             <FactPill
                 icon={pace.icon}
