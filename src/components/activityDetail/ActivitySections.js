@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { SectionCard } from '../common/SectionCard';
+import { PaceGroupsSection } from '../participation/PaceGroupsSection';
+import { PeopleGoingSection } from '../participation/PeopleGoingSection';
 import { OtherDatesSection } from '../series/OtherDatesSection';
 import { HostSection } from './HostSection';
 import { PlaceSection } from './PlaceSection';
@@ -16,6 +18,8 @@ export function ActivitySections({ activity, isWhole }) {
                 </SectionCard>
             )}
             <PlaceSection activity={activity} />
+            {isWhole && <PeopleGoingSection activity={activity} />}
+            {isWhole && <PaceGroupsSection activity={activity} />}
             {activity.series && <OtherDatesSection activity={activity} />}
             {activity.hostStanding && activity.myRole !== 'host' && (
                 <HostSection activity={activity} />

@@ -4,6 +4,7 @@ import { radius, spacing } from '../../constants/theme';
 import { Card } from '../common/Card';
 import { InlineNotice } from '../common/InlineNotice';
 import { JoinButton } from '../participation/JoinButton';
+import { ParticipationNotices } from '../participation/ParticipationNotices';
 import { ActivityHeading } from './ActivityHeading';
 import { ActivityMap } from './ActivityMap';
 import { FactGrid } from './FactGrid';
@@ -30,6 +31,7 @@ export function ActivitySummary({ activity, isWhole }) {
                 <ActivityHeading activity={activity} />
                 {notice && <InlineNotice {...notice} />}
                 <FactGrid activity={activity} />
+                {isWhole && <ParticipationNotices activity={activity} />}
                 {!notice && <JoinButton wide activity={activity} />}
                 {isEditable(activity, now) && <HostTools activity={activity} />}
             </Card>

@@ -7,6 +7,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { MenuRow } from '../common/MenuRow';
 import { SwitchField } from '../common/SwitchField';
+import { PaceGroupsField } from '../participation/PaceGroupsField';
 
 /** What organisers need and most people don't. It starts open where any of it is in use. */
 export function MoreOptions({ control, activity }) {
@@ -39,6 +40,13 @@ export function MoreOptions({ control, activity }) {
                         label="Needs approval"
                         hint="People ask to join, and see only the area until you approve them."
                     />
+                    {coversGround && (
+                        <PaceGroupsField
+                            control={control}
+                            name="paceGroups"
+                            activityId={activity?.id}
+                        />
+                    )}
                 </View>
             )}
         </Card>
