@@ -1,28 +1,8 @@
-import { canSee, isInsider } from '../activities/visibility.js';
-import { NOTIFICATION_TARGETS } from '@turnout/rules/notifications.js';
 import { sql } from '../database/sql.js';
-import { blockedEitherWay, hasHidden } from '../people/relations.js';
 import { publish } from '../realtime/publish.js';
-
-// Nobody should turn up to a cancelled run because they hid the co-host who cancelled it. These
-// still arrive in that case, without the name.
-const PLAN_CHANGES = new Set([
-    'activity_changed',
-    'activity_cancelled',
-    'participant_removed',
-    'join_approved',
-]);
+import { changesPlans, mayHearOf, shuns } from './audience.js';
 
 const RECIPIENT = sql`recipient.id`;
-
-function mayHearOf(activityId, type) {
-    const needsInsider = NOTIFICATION_TARGETS[type] === 'comment';
-    return sql`exists (
-        select from activities a
-        where a.id = ${activityId} and ${canSee(RECIPIENT)}
-            and ${needsInsider ? isInsider(RECIPIENT) : sql`true`}
-            and (${PLAN_CHANGES.has(type)} or not ${hasHidden(RECIPIENT, 'activity', activityId)}))`;
-}
 
 /**
  * The one way to notify. Call it in the transaction of the cause. It leaves out the actor, and
@@ -53,17 +33,13 @@ export async function notify(
         select recipient.id, ${type}, case when not actor.shunned then ${actorId}::uuid end,
             ${targetId}, ${activityId}, ${groupId}, ${known?.title}, ${known?.startAt}, ${createdAt}
         from users recipient
-        cross join lateral (
-            select ${blockedEitherWay(RECIPIENT, actorId)}
-                or ${hasHidden(RECIPIENT, 'user', actorId)} as shunned
-            offset 0
-        ) actor
+        cross join lateral (select ${shuns(RECIPIENT, actorId)} as shunned offset 0) actor
         where recipient.id = any(${recipients})
             and recipient.listed
             and recipient.id is distinct from ${actorId}
             and ${type} <> all(recipient.muted_notifications)
-            and (${PLAN_CHANGES.has(type)} or not actor.shunned)
-            and ${activityId && !known ? mayHearOf(activityId, type) : sql`true`}
+            and (${changesPlans(type)} or not actor.shunned)
+            and ${activityId && !known ? mayHearOf(RECIPIENT, activityId, type) : sql`true`}
         returning user_id, id`);
 
     await publish(
