@@ -19,12 +19,3 @@ export async function readActivity(db, viewer, activityId, query) {
     const origin = originOf(viewer, query);
     return found(await db.one(selectActivities(viewer, ids, { origin, moreColumns })));
 }
-
-/** A handler that runs `change(tx, viewer, activityId, body)` and answers with the activity. */
-export function thenActivity(change) {
-    return (request) =>
-        request.write(async (tx) => {
-            await change(tx, request.viewer, request.params.id, request.body);
-            return readActivity(tx, request.viewer, request.params.id);
-        });
-}

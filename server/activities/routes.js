@@ -11,8 +11,9 @@ import { createOnce, idempotencyHeaders } from '../http/idempotency.js';
 import { idParams } from '../http/schemas.js';
 import { countAudienceLoss } from './audience.js';
 import { cancelActivity } from './cancel.js';
+import { thenActivity } from './changes.js';
 import { createActivity } from './create.js';
-import { readActivity, thenActivity } from './detail.js';
+import { readActivity } from './detail.js';
 import { editActivity } from './edit.js';
 
 export default async function activityRoutes(app) {
@@ -49,31 +50,9 @@ export default async function activityRoutes(app) {
         ({ viewer, params, query }) => readActivity(app.db, viewer, params.id, query),
     );
 
-    app.patch(
-        '/activities/:id',
-        {
-            schema: {
-                summary: 'Edit one date, or it and all later ones',
-                params: idParams('id'),
-                body: activityChanges,
-                response: { 200: activityDetail },
-            },
-        },
-        thenActivity(editActivity),
-    );
+    app.patch('/activities/:id', thenActivity(editActivity, { summary: 'Edit one date, or it and all later ones', body: activityChanges }));
 
-    app.post(
-        '/activities/:id/cancel',
-        {
-            schema: {
-                summary: 'Cancel one date, or it and all later ones',
-                params: idParams('id'),
-                body: cancellation,
-                response: { 200: activityDetail },
-            },
-        },
-        thenActivity(cancelActivity),
-    );
+    app.post('/activities/:id/cancel', thenActivity(cancelActivity, { summary: 'Cancel one date, or it and all later ones', body: cancellation }));
 
     app.get(
         '/activities/:id/audience-loss',

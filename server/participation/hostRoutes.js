@@ -1,11 +1,11 @@
 import { activityDetail } from '@turnout/rules/activities.js';
 import { pageOf, pageQuery } from '@turnout/rules/paging.js';
 import { attendanceMark, newHeldSeat, substitute } from '@turnout/rules/participation.js';
+import { thenActivity, thenDone } from '../activities/changes.js';
 import { readActivity } from '../activities/detail.js';
 import { createOnce, idempotencyHeaders } from '../http/idempotency.js';
 import { idParams } from '../http/schemas.js';
 import { approveRequest, declineRequest } from './approval.js';
-import { thenActivity, thenDone } from './changes.js';
 import { holdSeat, releaseHeldSeat } from './heldSeats.js';
 import { listSubstitutes } from './invitees.js';
 import { appointCohost, dismissCohost, removeParticipant } from './managing.js';

@@ -8,8 +8,8 @@ import {
     participant,
     participantsQuery,
 } from '@turnout/rules/participation.js';
+import { thenActivity, thenDone } from '../activities/changes.js';
 import { idParams } from '../http/schemas.js';
-import { thenActivity, thenDone } from './changes.js';
 import { invitePeople } from './invitations.js';
 import { listInvitees } from './invitees.js';
 import { joinActivity, joinWaitlist, leaveActivity, switchPaceGroup } from './joining.js';

@@ -8,10 +8,11 @@ function changeRoute(change, schema, response, answer) {
     return {
         schema: { params: idParams('id'), response, ...schema },
         async handler(request, reply) {
-            const { viewer, params, body } = request;
+            const { viewer, body } = request;
+const { id, ...params } = request.params;
             const work = async (tx) => {
-                await change(tx, viewer, params.id, { ...body, ...params });
-                return answer?.(tx, viewer, params.id);
+                await change(tx, viewer, id, { ...body, ...params });
+                return answer?.(tx, viewer, id);
             };
             const result = await request.write(work, { alsoLock: params.userId });
             return reply.status(result ? 200 : 204).send(result);
