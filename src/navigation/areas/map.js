@@ -1,5 +1,3 @@
 import { MapScreen } from '../../screens/map/MapScreen';
 
 export const tab = { name: 'Map', component: MapScreen, path: 'map', icon: 'map' };
-
-export const screens = [];
