@@ -20,20 +20,8 @@ const COAST_SECONDS = 0.12;
 const WHEEL_PER_LEVEL = 250;
 
 /** @param {import('../../src/components/map/MapSurface').MapCanvasProps & { tiles, size }} props */
-export function StreetMap({
-    tiles,
-    size,
-    camera,
-    pins,
-    marker,
-    area,
-    origin,
-    still = false,
-    bottomInset = 0,
-    onPress,
-    onPinsPress,
-    onSettle,
-}) {
+export function StreetMap({ tiles, size, onPress, onPinsPress, onSettle, ...drawing }) {
+    const { camera, pins, marker, area, origin, still = false, bottomInset = 0 } = drawing;
     const { colors, dark } = useAppTheme();
     const { view, settled, move, glideTo } = useMapView(camera);
     const [dragging, setDragging] = useState(false);

@@ -2,7 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { queryKeys } from '../../services/queryKeys';
 
-const MEASURED_FROM_ORIGIN = [queryKeys.activityLists, queryKeys.pins, queryKeys.activities];
+const MEASURED_FROM_ORIGIN = [
+    queryKeys.activityLists,
+    queryKeys.pins,
+    queryKeys.activities,
+    queryKeys.groups,
+];
 
 /**
  * Reloads whatever holds a distance when the origin moves. No query key holds the origin, so that
