@@ -10,18 +10,20 @@ export function feedStatement(viewer, query, now) {
         select a.id, a.start_at from ${cells}
         cross join lateral (
             select a.id, a.start_at from activities a
-            where ${condition} and ${SOONEST_FIRST.after(query)} and ${matches} ${take}
+            where a.cell = searched.cell and ${SOONEST_FIRST.after(query)}
+                and ${condition} and ${matches} ${take}
         ) a ${take}`;
 
     // Public activities are cheap to check, and a page of them bounds how far ahead this page can
     // reach. Only the others inside that bound are checked, however many the viewer cannot see.
-    const horizon = sql`coalesce(
-        (select start_at from open order by start_at offset ${query.limit}), 'infinity')`;
+    const withinHorizon = sql`(a.start_at, a.id) <= (
+        coalesce((select start_at from horizon), 'infinity'), (select id from horizon))`;
     const ids = sql`
-        with open as (${firstPageWhere(sql`a.visibility = 'public'`)})
+        with open as (${firstPageWhere(sql`a.visibility = 'public'`)}),
+        horizon as (select * from open order by start_at, id offset ${query.limit})
         select a.id from (
             select * from open
-            union all (${firstPageWhere(sql`a.visibility <> 'public' and a.start_at <= ${horizon}`)})
+            union all (${firstPageWhere(sql`a.visibility <> 'public' and ${withinHorizon}`)})
         ) a ${take}`;
     return sql`${selectActivities(viewer, ids, { origin })} ${take}`;
 }

@@ -21,15 +21,17 @@ export async function listPins(db, viewer, query) {
     });
     const cellDegrees = mergeCellDegrees(origin, query);
     const items = await db.many(sql`
-        with gathered as (
+        with found as materialized (
+            select a.* from ${cells}
+            cross join lateral (
+                select a.id, a.sport, ${place.lat} as lat, ${place.lng} as lng
+                from activities a where a.cell = searched.cell and ${matches} offset 0
+            ) a
+        ), gathered as (
             select count(*), sum(count(*)) over () > ${MAX_EXACT_MATCHES} as merged,
                 array_agg(id) as ids, array_agg(sport) as sports,
                 array_agg(lat) as lats, array_agg(lng) as lngs
-            from ${cells}
-            cross join lateral (
-                select a.id, a.sport, ${place.lat} as lat, ${place.lng} as lng
-                from activities a where ${matches} offset 0
-            ) a
+            from found
             group by floor(lat / ${cellDegrees}), floor(lng / ${cellDegrees})
         )
         select merged, count, ids[1] as id, sports[1] as sport, lats[1] as lat, lngs[1] as lng

@@ -32,6 +32,6 @@ export function nearbySearch(viewer, query, now, options) {
         origin,
         place,
         cells: sql`unnest(${cellsAround(origin, query.radius)}::integer[]) searched (cell)`,
-        matches: sql`a.cell = searched.cell and ${join(conditions, ' and ')}`,
+        matches: join(conditions, ' and '),
     };
 }
