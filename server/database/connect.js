@@ -24,7 +24,7 @@ export function connectionOptions(publicUrl) {
         work_mem: '16MB',
         max_parallel_workers_per_gather: 0,
         // An instance that vanishes mid-write must not hold its locks for long.
-        idle_in_transaction_session_timeout: '15s',
+        idle_in_transaction_session_timeout: '5s',
         timezone: 'UTC',
         'turnout.public_url': publicUrl,
     })
@@ -89,5 +89,17 @@ export function connectDatabase({
         }
     }
 
-    return { ...createQueries(pool, now), transaction, pool, close: () => pool.end() };
+    /** After an outage they may be dead without showing it, and each would fail one more request. */
+    function dropIdleConnections() {
+        const dropOne = async () => (await pool.connect()).release(true);
+        return Promise.all(Array.from({ length: pool.idleCount }, dropOne));
+    }
+
+    return {
+        ...createQueries(pool, now),
+        transaction,
+        pool,
+        dropIdleConnections,
+        close: () => pool.end(),
+    };
 }

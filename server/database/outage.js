@@ -1,5 +1,6 @@
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const OUTAGE_STATES = /^(08|53|57)...$/;
+// 25P03 ends a transaction that stalled.
+const OUTAGE_STATES = /^((08|53|57)...|25P03)$/;
 const NETWORK_CODES = new Set([
     'ECONNREFUSED',
     'ECONNRESET',
