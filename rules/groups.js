@@ -30,8 +30,7 @@ export const roleChange = z.object({
 export const ownerChange = z.object({ userId: id });
 export const newShare = z.object({ groupId: id });
 
-export const groupListQuery = originQuery.extend(pageQuery.shape);
-export const discoverQuery = groupListQuery.extend({ q: queryValue(searchText) });
+export const discoverQuery = originQuery.extend({ ...pageQuery.shape, q: queryValue(searchText) });
 export const queueQuery = pageQuery.extend({
     kind: queryValue(z.enum(['request', 'comment'], 'Use request or comment')),
 });
@@ -46,7 +45,6 @@ export const group = z.object({
     lat: z.number(),
     lng: z.number(),
     createdAt: z.date(),
-    distanceKm: z.number().nullable(),
     memberCount: z.number(),
     nextActivity: z
         .object({ id: z.string(), title: z.string(), sport, startAt: z.date() })
@@ -55,6 +53,8 @@ export const group = z.object({
     myStatus: z.enum(['requested', 'active', 'removed']).nullable(),
     requestCount: z.number().nullable().describe('For the owner and moderators'),
 });
+
+export const nearbyGroup = group.extend({ distanceKm: z.number() });
 
 /** One group on its own, with what lists leave out. */
 export const groupDetail = group.extend({

@@ -5,7 +5,7 @@ import { sql } from '../database/sql.js';
 import { reachOf } from '../feed/grid.js';
 import { invalid } from '../http/errors.js';
 import { isMember } from './roles.js';
-import { distanceFrom, readGroups } from './view.js';
+import { readGroups } from './view.js';
 
 const BY_NAME = pagedBy([
     ['name', 'g.name collate "und-x-icu"', 'text'],
@@ -22,8 +22,7 @@ export async function listMyGroups(db, viewer, query) {
     const ids = sql`
         select g.id from group_members m join groups g on g.id = m.group_id
         where m.user_id = ${viewer.id} and m.status <> 'removed' and ${BY_NAME.after(query)} ${take}`;
-    const origin = originOf(viewer, query);
-    return BY_NAME.toPage(await readGroups(db, viewer, ids, { origin, take }), query);
+    return BY_NAME.toPage(await readGroups(db, viewer, ids, { take }), query);
 }
 
 /** Nearby groups that the viewer is not in. */
@@ -35,15 +34,17 @@ export async function discoverGroups(db, viewer, query) {
     const matches = query.q
         ? sql`strpos(g.search_text, (select search_fold(${query.q}))) > 0`
         : sql`true`;
+    const distance = sql`haversine_km(${origin.lat}, ${origin.lng}, g.lat, g.lng) as distance_km`;
     const take = NEAREST_FIRST.take(query);
     const ids = sql`
         select g.id from (
-            select g.id, ${distanceFrom(origin)} as distance_km from groups g
+            select g.id, ${distance} from groups g
             where g.lat between ${origin.lat - reach} and ${origin.lat + reach} and ${matches}
             offset 0
         ) g
         where distance_km <= ${NEARBY_KM} and ${NEAREST_FIRST.after(query)}
             and ${isMember(viewer.id, sql`g.id`)} is false
         ${take}`;
-    return NEAREST_FIRST.toPage(await readGroups(db, viewer, ids, { origin, take }), query);
+    const rows = await readGroups(db, viewer, ids, { take, moreColumns: sql`, ${distance}` });
+    return NEAREST_FIRST.toPage(rows, query);
 }

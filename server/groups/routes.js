@@ -3,11 +3,11 @@ import {
     group,
     groupChanges,
     groupDetail,
-    groupListQuery,
+    nearbyGroup,
     newGroup,
     ownerChange,
 } from '@turnout/rules/groups.js';
-import { pageOf } from '@turnout/rules/paging.js';
+import { pageOf, pageQuery } from '@turnout/rules/paging.js';
 import { createOnce, idempotencyHeaders } from '../http/idempotency.js';
 import { idParams, noContent } from '../http/schemas.js';
 import { joinGroup, leaveGroup } from './joining.js';
@@ -27,17 +27,28 @@ const thenGroup = (change) => (request) => {
 
 export default async function groupRoutes(app) {
     const one = { params: idParams('id'), response: { 200: groupDetail } };
-    const many = { response: { 200: pageOf(group) } };
 
     app.get(
         '/groups',
-        { schema: { ...many, summary: 'My groups', querystring: groupListQuery } },
+        {
+            schema: {
+                summary: 'My groups',
+                querystring: pageQuery,
+                response: { 200: pageOf(group) },
+            },
+        },
         ({ viewer, query }) => listMyGroups(app.db, viewer, query),
     );
 
     app.get(
         '/groups/discover',
-        { schema: { ...many, summary: 'Groups nearby', querystring: discoverQuery } },
+        {
+            schema: {
+                summary: 'Groups nearby',
+                querystring: discoverQuery,
+                response: { 200: pageOf(nearbyGroup) },
+            },
+        },
         ({ viewer, query }) => discoverGroups(app.db, viewer, query),
     );
 

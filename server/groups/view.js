@@ -1,4 +1,3 @@
-import { originOf } from '../activities/view.js';
 import { empty, sql } from '../database/sql.js';
 import { found } from '../http/errors.js';
 import { isUpcoming } from '../participation/seats.js';
@@ -8,10 +7,7 @@ import { MY_MEMBERSHIP } from './access.js';
 import { activitiesOnPage } from './activities.js';
 import { joinRequests, reportedComments } from './queue.js';
 
-const PREVIEW_SIZE = 5;
-
-/** How far the group `g` is from a point. */
-export const distanceFrom = ({ lat, lng }) => sql`haversine_km(${lat}, ${lng}, g.lat, g.lng)`;
+const PREVIEW_SIZE = 4;
 
 const countForModerators = (query) =>
     sql`case when mine.role <> 'member' then (select count(*) from (${query}) queued) end`;
@@ -20,14 +16,13 @@ const countForModerators = (query) =>
  * Reads groups as the viewer may see them. `ids` is a query for the ids, `take` orders the rows,
  * and `moreColumns` starts with a comma. Both may read `g` and `mine`.
  */
-export async function readGroups(db, viewer, ids, { origin, take = empty, moreColumns = empty }) {
+export async function readGroups(db, viewer, ids, { take = empty, moreColumns = empty }) {
     const soonest = activitiesOnPage(viewer.id, sql`g.id`, {
         where: isUpcoming(db.now()),
         take: sql`order by a.start_at, a.id limit 1`,
     });
     const rows = await db.many(sql`
         select g.id, g.name, g.description, g.type, g.lat, g.lng, g.created_at, ${MY_MEMBERSHIP},
-            ${origin.lat === null ? sql`null` : distanceFrom(origin)} as distance_km,
             (select user_id from group_members where group_id = g.id and role = 'owner') as owner_id,
             (select count(*) from group_members where group_id = g.id and status = 'active')
                 as member_count,
@@ -60,9 +55,6 @@ export async function readGroup(db, viewer, groupId) {
             select from activities a
             where a.host_id = ${viewer.id} and a.group_id = g.id and ${isUpcoming(db.now())}
         ) as hosts_upcoming`;
-    const [group] = await readGroups(db, viewer, sql`select ${groupId}::uuid`, {
-        origin: originOf(viewer),
-        moreColumns,
-    });
+    const [group] = await readGroups(db, viewer, sql`select ${groupId}::uuid`, { moreColumns });
     return found(group);
 }
