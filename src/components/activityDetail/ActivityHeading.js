@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { VISIBILITIES } from '../../constants/visibilities';
+import { useOpenProfile } from '../../hooks/people/useOpenProfile';
 import { hostName } from '../../utils/activityFacts';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -14,6 +15,7 @@ import { Tappable } from '../common/Tappable';
 /** What kind of activity it is, its title, and whose it is. */
 export function ActivityHeading({ activity }) {
     const navigation = useNavigation();
+    const openProfile = useOpenProfile();
     const { host, groupId } = activity;
     const cancelled = activity.status === 'cancelled';
     return (
@@ -36,11 +38,7 @@ export function ActivityHeading({ activity }) {
                 {activity.title}
             </AppText>
             <View style={styles.owners}>
-                <Tappable
-                    disabled={!host}
-                    onPress={() => navigation.navigate('Person', { userId: host.id })}
-                    style={styles.host}
-                >
+                <Tappable disabled={!host} onPress={() => openProfile(host)} style={styles.host}>
                     <Avatar person={host} size={32} />
                     <AppText variant="small" tone="quiet" numberOfLines={2} style={styles.name}>
                         Hosted by <AppText variant="label">{hostName(activity)}</AppText>
