@@ -52,3 +52,9 @@ export function newActivityValues({ me, origin, groupId = null, now }) {
     };
     return { ...values, title: suggestTitle(values) };
 }
+
+/** A pin that was never placed starts again from where the person is now. */
+export function resumeDraft(draft, defaults) {
+    if (!draft) return defaults;
+    return { ...defaults, ...draft, pin: draft.pin.source ? defaults.pin : draft.pin };
+}

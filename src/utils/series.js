@@ -1,3 +1,4 @@
+import { addDays, weeklyDates } from '@turnout/rules/series.js';
 import { parseISO } from 'date-fns';
 import { weekdayName, WEEKDAYS } from '../constants/weekdays';
 import { formatDay } from './times';
@@ -9,7 +10,12 @@ function nameDays(weekdays) {
     return names.length === 0 ? last : `${names.join(', ')} and ${last}`;
 }
 
+/** The last day that a series meets, which can be earlier than its end date. */
+export function formatLastDate(series) {
+    return formatDay(parseISO(weeklyDates(addDays(series.untilDate, -6), series).at(-1)));
+}
+
 /** "Every Tuesday and Thursday until Thu 4 Mar". */
-export function describeSeries({ weekdays, untilDate }) {
-    return `Every ${nameDays(weekdays)} until ${formatDay(parseISO(untilDate))}`;
+export function describeSeries(series) {
+    return `Every ${nameDays(series.weekdays)} until ${formatLastDate(series)}`;
 }

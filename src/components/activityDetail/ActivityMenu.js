@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { phaseOf } from '@turnout/rules/activities.js';
+import { useState } from 'react';
 import { useHide } from '../../hooks/people/useHide';
 import { useMe } from '../../hooks/useMe';
 import { ActionSheet } from '../common/ActionSheet';
+import { ShareToGroupSheet } from '../groups/ShareToGroupSheet';
 
 export function ActivityMenu({ activity, visible, onClose }) {
     const navigation = useNavigation();
     const hide = useHide();
+    const [sharing, setSharing] = useState(false);
+    const upcoming = phaseOf(activity, new Date()) === 'upcoming';
     const isOwn = useMe().id === activity.hostId;
     const { id: activityId, title } = activity;
 
@@ -14,6 +19,11 @@ export function ActivityMenu({ activity, visible, onClose }) {
     }
 
     const actions = [
+        upcoming && {
+            icon: 'people-circle-outline',
+            label: 'Share to group',
+            onPress: () => setSharing(true),
+        },
         !isOwn && { icon: 'eye-off-outline', label: 'Hide', onPress: hideAndLeave },
         !isOwn && {
             icon: 'flag-outline',
@@ -27,5 +37,14 @@ export function ActivityMenu({ activity, visible, onClose }) {
                 }),
         },
     ];
-    return <ActionSheet visible={visible} onClose={onClose} actions={actions} />;
+    return (
+        <>
+            <ActionSheet visible={visible} onClose={onClose} actions={actions} />
+            <ShareToGroupSheet
+                activity={activity}
+                visible={sharing}
+                onClose={() => setSharing(false)}
+            />
+        </>
+    );
 }

@@ -20,7 +20,7 @@ const PHASE_NOTICES = {
     },
 };
 
-/** The top of the screen: a photo or the map, and over its edge all that it takes to decide. */
+/** The top of the screen: a photo or the map, and then all that it takes to decide. */
 export function ActivitySummary({ activity, isWhole }) {
     const now = new Date();
     const notice = PHASE_NOTICES[phaseOf(activity, now)];
@@ -40,5 +40,10 @@ export function ActivitySummary({ activity, isWhole }) {
 }
 
 const styles = StyleSheet.create({
-    sheet: { gap: spacing.md, marginTop: -radius.sheet, borderRadius: radius.sheet },
+    sheet: {
+        gap: spacing.md,
+        borderRadius: 0,
+        borderBottomLeftRadius: radius.sheet,
+        borderBottomRightRadius: radius.sheet,
+    },
 });

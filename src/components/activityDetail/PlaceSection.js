@@ -5,10 +5,15 @@ import { AppText } from '../common/AppText';
 import { SectionCard } from '../common/SectionCard';
 import { ActivityMap } from './ActivityMap';
 
-/** The place in full, with the map where photos have taken the top of the screen. */
+const LONGEST_LABEL_IN_A_TILE = 24;
+
+/** What the summary has no room for: a long label, why there is none, or the map below photos. */
 export function PlaceSection({ activity }) {
     const openPlace = useOpenPlace(activity);
-    const { approximate } = activity;
+    const { approximate, placeLabel } = activity;
+    const showsMap = activity.photoUrls.length > 0;
+    if (!showsMap && !approximate && placeLabel.length <= LONGEST_LABEL_IN_A_TILE) return null;
+
     return (
         <SectionCard
             title="Meeting point"
@@ -21,11 +26,9 @@ export function PlaceSection({ activity }) {
                     you.
                 </AppText>
             ) : (
-                <AppText selectable>{activity.placeLabel}</AppText>
+                <AppText selectable>{placeLabel}</AppText>
             )}
-            {activity.photoUrls.length > 0 && (
-                <ActivityMap activity={activity} style={styles.map} />
-            )}
+            {showsMap && <ActivityMap activity={activity} style={styles.map} />}
         </SectionCard>
     );
 }

@@ -4,7 +4,7 @@ import { usePostActivity } from '../../hooks/activities/usePostActivity';
 import { useOrigin } from '../../hooks/map/useOrigin';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useMe } from '../../hooks/useMe';
-import { newActivityValues } from '../../utils/activityDefaults';
+import { newActivityValues, resumeDraft } from '../../utils/activityDefaults';
 import { InlineNotice } from '../common/InlineNotice';
 import { ActivityForm } from './ActivityForm';
 
@@ -21,7 +21,7 @@ export function NewActivityForm({ groupId, draft }) {
     const origin = useOrigin();
     const confirm = useConfirm();
     const [defaults] = useState(() => newActivityValues({ me, origin, groupId, now: new Date() }));
-    const form = useActivityForm({ ...defaults, ...draft.values });
+    const form = useActivityForm(resumeDraft(draft.values, defaults));
     const saving = usePostActivity(form, draft);
     const { subscribe } = form;
 

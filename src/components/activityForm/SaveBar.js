@@ -2,6 +2,7 @@ import { useFormContext } from 'react-hook-form';
 import { useOnline } from '../../hooks/useOnline';
 import { InlineNotice } from '../common/InlineNotice';
 import { PillButton } from '../common/PillButton';
+import { PlanLine } from './PlanLine';
 
 /** The form's button, below the reason that it is off or that its last try failed. */
 export function SaveBar({ label, saving: { isPending, error }, onPress }) {
@@ -21,6 +22,7 @@ export function SaveBar({ label, saving: { isPending, error }, onPress }) {
                 />
             )}
             {failed && <InlineNotice tone="error" message={error.message} />}
+            {online && !failed && <PlanLine />}
             <PillButton
                 wide
                 label={failed ? 'Retry' : label}

@@ -4,8 +4,8 @@ import { TextField } from '../common/TextField';
 import { PinField } from '../map/PinField';
 
 const UNMOVED = {
-    device: 'The pin is where you are now. ',
-    home: 'The pin is in your home area. ',
+    device: 'This is where you are now. ',
+    home: 'This is your home area. ',
 };
 
 export function WhereSection({ control }) {
@@ -22,7 +22,7 @@ export function WhereSection({ control }) {
                 control={control}
                 name="pin"
                 label="Meeting point"
-                hint={`${UNMOVED[source] ?? ''}Tap the map to move it.`}
+                hint={`${UNMOVED[source] ?? ''}Tap the map to move the pin.`}
             />
         </SectionCard>
     );

@@ -1,7 +1,7 @@
 import { addDays, latestUntilDate } from '@turnout/rules/series.js';
-import { parseISO } from 'date-fns';
 import { extendSeries } from '../../services/series';
-import { formatDay, toDayString } from '../../utils/times';
+import { formatLastDate } from '../../utils/series';
+import { toDayString } from '../../utils/times';
 import { useConfirm } from '../useConfirm';
 import { useToast } from '../useToast';
 import { useToday } from '../useToday';
@@ -14,12 +14,14 @@ const STEPS_IN_WEEKS = [4, 12];
 export function useExtendSeries(series) {
     const confirm = useConfirm();
     const toast = useToast();
-    const latest = latestUntilDate(toDayString(useToday()));
-    const weeksOn = (weeks) => addDays(series.untilDate, weeks * 7);
+    const today = toDayString(useToday());
+    const latest = latestUntilDate(today);
+    const from = series.untilDate < today ? today : series.untilDate;
+    const weeksOn = (weeks) => addDays(from, weeks * 7);
     const write = useWrite({
         mutationFn: ({ untilDate }) => extendSeries(series.id, untilDate),
         invalidates: SHOWING_ACTIVITIES,
-        onSuccess: ({ untilDate }) => toast(`Extended until ${formatDay(parseISO(untilDate))}`),
+        onSuccess: (extended) => toast(`Extended until ${formatLastDate(extended)}`),
     });
 
     async function extend() {
@@ -32,7 +34,7 @@ export function useExtendSeries(series) {
                     value: { untilDate: weeksOn(weeks) },
                     label: `${weeks} more weeks`,
                 })),
-                { value: {}, label: `Until ${formatDay(parseISO(latest))}` },
+                { value: {}, label: `Until ${formatLastDate({ ...series, untilDate: latest })}` },
             ],
         });
         if (choice) write.mutate(choice);
