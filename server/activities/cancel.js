@@ -2,7 +2,7 @@ import { phaseOf } from '@turnout/rules/activities.js';
 import { sql } from '../database/sql.js';
 import { conflict } from '../http/errors.js';
 import { isUpcoming } from '../participation/seats.js';
-import { skipEndingNotice } from '../series/ending.js';
+import { endSeriesBefore } from '../series/ending.js';
 import { lockScope } from '../series/scope.js';
 import { tellParticipants } from './tellParticipants.js';
 
@@ -42,5 +42,5 @@ export async function cancelActivity(tx, viewer, activityId, { scope }) {
         throw conflict('completed', 'This activity is over, so it cannot be cancelled');
     }
     await cancelLocked(tx, dates, { actorId: viewer.id });
-    if (toTheEnd) await skipEndingNotice(tx, activity.seriesId);
+    if (toTheEnd) await endSeriesBefore(tx, activity);
 }

@@ -1,5 +1,7 @@
+import { addDays } from '@turnout/rules/series.js';
 import { sql } from '../database/sql.js';
 import { notify } from '../notifications/notify.js';
+import { toLocal } from './localTimes.js';
 
 // The last date can be six days before the end date, so this leaves the host at least four.
 const NOTICE_DAYS = 10;
@@ -20,7 +22,10 @@ export function noticeEndingSeries(db) {
     });
 }
 
-/** For a series that was ended on purpose. */
-export async function skipEndingNotice(tx, seriesId) {
-    await tx.run(sql`update series set ending_notice_due = false where id = ${seriesId}`);
+/** Ends a series before one of its dates. That is on purpose, so its host needs no notice. */
+export async function endSeriesBefore(tx, { seriesId, startAt, timeZone }) {
+    const dayBefore = addDays(toLocal(startAt, timeZone).date, -1);
+    await tx.run(sql`
+        update series set until_date = least(until_date, ${dayBefore}), ending_notice_due = false
+        where id = ${seriesId}`);
 }

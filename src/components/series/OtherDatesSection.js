@@ -10,6 +10,10 @@ import { ExtendButton } from './ExtendButton';
 export function OtherDatesSection({ activity: { id, series, myRole } }) {
     const navigation = useNavigation();
     const dates = useSeriesDates(series.id);
+    const isOver =
+        dates.isSuccess &&
+        !dates.hasNextPage &&
+        dates.items.every(({ status }) => status !== 'scheduled');
     const seeAll = () => navigation.navigate('SeriesDates', { seriesId: series.id });
 
     function renderDate({ item }) {
@@ -35,7 +39,7 @@ export function OtherDatesSection({ activity: { id, series, myRole } }) {
             action={{ label: 'See all', spokenLabel: 'See all dates', onPress: seeAll }}
         >
             <AppText variant="small" tone="quiet">
-                {describeSeries(series)}
+                {isOver ? 'No more dates are planned.' : describeSeries(series)}
             </AppText>
             {dates.items.length > 0 && <DateStrip data={dates.items} renderItem={renderDate} />}
             {myRole === 'host' && <ExtendButton series={series} />}

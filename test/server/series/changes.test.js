@@ -88,7 +88,8 @@ test('cancelling all future spares earlier dates, and tells a member once', asyn
     const { host, guest, week, each } = await tuesdays();
     for (const number of [1, 3, 4]) await guest.post(`${week(number)}/join`);
 
-    await host.post(`${week(2)}/cancel`, { scope: 'future' });
+    const { series } = await host.post(`${week(2)}/cancel`, { scope: 'future' });
+    assert.equal(series.untilDate, '2027-03-08');
     assert.deepEqual(await each('status'), ['scheduled', 'cancelled', 'cancelled', 'cancelled']);
     assert.equal((await noticesOf(guest, 'activity_cancelled')).length, 1);
 });
@@ -153,6 +154,7 @@ test('only the host extends, to at most 26 weeks from today, and never into the 
 test('a host who has left the group cannot add dates to it', async () => {
     const { host, seriesId, each } = await tuesdays(async (member, owner) => ({
         groupId: (await createGroup(owner, { members: [member] })).id,
+        visibility: 'group',
     }));
     await host.post(`/groups/${(await each('groupId'))[0]}/leave`);
     await assert.rejects(host.post(`/series/${seriesId}/extend`), { status: 403 });
