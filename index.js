@@ -3,6 +3,7 @@ import { App } from './App';
 import { createMapboxCanvas } from './src/components/map/MapboxCanvas';
 import { createGoogleSignIn } from './src/services/device/googleSignIn';
 import { locator } from './src/services/device/locator';
+import { reminders } from './src/services/device/reminders';
 import { tokenStore } from './src/services/device/tokenStore';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
@@ -16,6 +17,7 @@ const parts = {
     tokenStore,
     locator,
     MapCanvas: createMapboxCanvas(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+    reminders,
     WebSocket,
     httpAdapter: 'xhr',
 };

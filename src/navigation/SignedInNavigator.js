@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FeedFiltersProvider } from '../components/feed/FeedFiltersProvider';
 import { OriginProvider } from '../components/map/OriginProvider';
+import { BackgroundWork } from '../components/notifications/BackgroundWork';
 import { SCREENS } from './areas';
 import { TabNavigator } from './TabNavigator';
 
@@ -17,6 +18,7 @@ export function SignedInNavigator() {
                         <Stack.Screen key={screen.name} {...screen} />
                     ))}
                 </Stack.Navigator>
+                <BackgroundWork />
             </FeedFiltersProvider>
         </OriginProvider>
     );

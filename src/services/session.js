@@ -18,7 +18,7 @@ function statusOf(me) {
  * its own, so that an answer which arrives late can never land in the next account's cache.
  * @param {() => void} onExpired Hears that the server, not the person, ended the session.
  */
-export function createSessionStore({ googleSignIn, tokenStore }, onExpired) {
+export function createSessionStore({ googleSignIn, tokenStore, reminders }, onExpired) {
     const listeners = new Set();
     let state = nobody('starting');
     let closeCache = noop;
@@ -66,7 +66,7 @@ export function createSessionStore({ googleSignIn, tokenStore }, onExpired) {
     async function endSession() {
         suspend();
         publish(nobody('signedOut'));
-        await Promise.allSettled([tokenStore.clear(), wipeAccountStorage()]);
+        await Promise.allSettled([tokenStore.clear(), reminders.clear(), wipeAccountStorage()]);
     }
 
     async function resume() {

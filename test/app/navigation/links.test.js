@@ -4,8 +4,10 @@ import { App } from '../../../App';
 import { PillButton } from '../../../src/components/common/PillButton';
 import { Screen } from '../../../src/components/common/Screen';
 import { useSession } from '../../../src/hooks/useSession';
+import { memoryReminders } from '../support/memoryReminders';
 import { memoryTokenStore } from '../support/memoryTokenStore';
 import { scriptedServer } from '../support/scriptedServer';
+import { scriptedSocket } from '../support/scriptedSocket';
 
 function MockFeed() {
     return <PillButton label="Sign out" onPress={useSession().signOut} />;
@@ -44,6 +46,8 @@ function launch({ url = null, token, me }) {
         googleSignIn: { requestIdToken: async () => 'id-token' },
         tokenStore: memoryTokenStore(token),
         locator: { locate: async () => ({ status: 'found', point: { lat: 41.9, lng: -87.6 } }) },
+        reminders: memoryReminders(),
+        WebSocket: scriptedSocket(),
         MapCanvas: () => null,
         httpAdapter: scriptedServer({
             'POST /auth/google': () => [200, { token: 'token' }],

@@ -4,6 +4,7 @@ import { findListedActivity, storeActivity } from '../../../src/services/activit
 import { client, connectClient } from '../../../src/services/client';
 import { queryKeys } from '../../../src/services/queryKeys';
 import { createSessionStore } from '../../../src/services/session';
+import { memoryReminders } from '../support/memoryReminders';
 import { memoryTokenStore } from '../support/memoryTokenStore';
 import { refusal, scriptedServer } from '../support/scriptedServer';
 
@@ -23,7 +24,10 @@ const everythingStored = async () =>
 async function startWithNoNetwork() {
     serve({});
     const googleSignIn = { requestIdToken: async () => 'id-token' };
-    store = createSessionStore({ googleSignIn, tokenStore }, jest.fn());
+    store = createSessionStore(
+        { googleSignIn, tokenStore, reminders: memoryReminders() },
+        jest.fn(),
+    );
     await store.resume();
 }
 

@@ -33,25 +33,36 @@ export const test = base.extend({
      * `openApp(person, options?)` gives a page on a device of its own, signed out if `person` is
      * null. `location` is a point, 'denied', 'off' or 'unavailable', and other options are
      * Playwright's for a context. An error, a warning or an outside request fails the test.
+     * As in production there is no push channel, unless `banners` asks for the local one.
      */
     async openApp({ browser, server, area }, provide) {
         const contexts = [];
         const faults = [];
 
-        await provide(async (person, { path = '/', location = area, ...options } = {}) => {
-            const localStorage = deviceStorage(person, location);
-            const context = await browser.newContext({
-                baseURL: server.appUrl,
-                storageState: { cookies: [], origins: [{ origin: server.appUrl, localStorage }] },
-                ...options,
-            });
-            contexts.push(context);
-            watchForFaults(context, faults);
-            await context.addInitScript((url) => (globalThis.TURNOUT_API_URL = url), server.url);
-            const page = await context.newPage();
-            await page.goto(path);
-            return page;
-        });
+        await provide(
+            async (person, { path = '/', location = area, banners = false, ...options } = {}) => {
+                const localStorage = deviceStorage(person, location);
+                const context = await browser.newContext({
+                    baseURL: server.appUrl,
+                    storageState: {
+                        cookies: [],
+                        origins: [{ origin: server.appUrl, localStorage }],
+                    },
+                    ...options,
+                });
+                contexts.push(context);
+                watchForFaults(context, faults);
+                await context.addInitScript(
+                    (url) => (globalThis.TURNOUT_API_URL = url),
+                    server.url,
+                );
+                if (!banners)
+                    await context.addInitScript(() => (globalThis.TURNOUT_NO_PUSH = true));
+                const page = await context.newPage();
+                await page.goto(path);
+                return page;
+            },
+        );
 
         await Promise.all(contexts.map((context) => context.close()));
         expect(faults, 'errors, warnings and outside requests').toEqual([]);

@@ -1,0 +1,36 @@
+import { partialMatchKey, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+const GATHER_MS = 250;
+
+function createRefresher(queryClient) {
+    let waiting = [];
+    let timer;
+
+    function flush() {
+        const keys = waiting;
+        waiting = [];
+        queryClient.invalidateQueries({
+            predicate: ({ queryKey }) => keys.some((key) => partialMatchKey(queryKey, key)),
+        });
+    }
+
+    return {
+        add(keys, delay = GATHER_MS) {
+            if (waiting.length === 0 && keys.length > 0) timer = setTimeout(flush, delay);
+            waiting.push(...keys);
+        },
+        cancel() {
+            clearTimeout(timer);
+            waiting = [];
+        },
+    };
+}
+
+/** `refreshSoon(keys, delay?)` gathers keys for a moment, so a burst of events refetches once. */
+export function useRefreshSoon() {
+    const queryClient = useQueryClient();
+    const refresher = useMemo(() => createRefresher(queryClient), [queryClient]);
+    useEffect(() => refresher.cancel, [refresher]);
+    return refresher.add;
+}
