@@ -6,6 +6,8 @@ create table photos (
     created_at timestamptz(3) not null
 );
 create index on photos (owner_id);
+-- JPEG does not compress further.
+alter table photos alter image set storage external, alter thumbnail set storage external;
 
 alter table users add foreign key (photo_id) references photos on delete set null;
 create index on users (photo_id) where photo_id is not null;
