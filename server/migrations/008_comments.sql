@@ -10,7 +10,15 @@ create table comments (
     created_at timestamptz(3) not null
 );
 create index on comments (activity_id, seq);
+create index comments_pinned on comments (activity_id, seq) where is_announcement;
 create index on comments (author_id);
+
+-- When each person last commented, newest first. Apart from the comments, so that removing one
+-- does not buy another.
+create table comment_times (
+    author_id uuid primary key references users on delete cascade,
+    latest timestamptz(3)[] not null
+);
 
 create table comment_mentions (
     comment_id uuid not null references comments on delete cascade,
@@ -22,10 +30,14 @@ create table comment_mentions (
 create index on comment_mentions (user_id);
 
 create table cheers (
+    seq bigint generated always as identity,
     activity_id uuid not null references activities on delete cascade,
     user_id uuid not null references users on delete cascade,
     target_user_id uuid references users on delete cascade,
+    -- A cheer that was taken back keeps its row, so that cheering again notifies nobody.
+    withdrawn boolean not null default false,
     created_at timestamptz(3) not null,
+    primary key (activity_id, seq),
     unique nulls not distinct (activity_id, user_id, target_user_id)
 );
 create index on cheers (user_id);
