@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { SPORTS } from '../../constants/sports';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { VISIBILITIES } from '../../constants/visibilities';
 import { useOpenProfile } from '../../hooks/people/useOpenProfile';
@@ -21,7 +22,11 @@ export function ActivityHeading({ activity }) {
     return (
         <View style={styles.heading}>
             <PillRow>
-                <SportBadge sport={activity.sport} otherLabel={activity.otherLabel} />
+                {activity.otherLabel ? (
+                    <FactPill tone="info" icon={SPORTS.other.icon} label={activity.otherLabel} />
+                ) : (
+                    <SportBadge sport={activity.sport} />
+                )}
                 <FactPill {...VISIBILITIES[activity.visibility]} />
                 {activity.seriesId && <FactPill icon="repeat" label="Weekly" />}
                 {activity.needsApproval && (

@@ -19,11 +19,12 @@ export function ActivityMenu({ activity, visible, onClose }) {
     }
 
     const actions = [
-        upcoming && {
-            icon: 'people-circle-outline',
-            label: 'Share to group',
-            onPress: () => setSharing(true),
-        },
+        upcoming &&
+            (isOwn || activity.visibility === 'public') && {
+                icon: 'people-circle-outline',
+                label: 'Share to group',
+                onPress: () => setSharing(true),
+            },
         !isOwn && { icon: 'eye-off-outline', label: 'Hide', onPress: hideAndLeave },
         !isOwn && {
             icon: 'flag-outline',
