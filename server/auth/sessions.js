@@ -3,7 +3,7 @@ import { closeSockets } from '../realtime/publish.js';
 import { DAY_MS } from '../time.js';
 import { randomToken, sha256 } from './secrets.js';
 
-const IDLE_DAYS = 90;
+export const IDLE_DAYS = 90;
 
 const idleCutoff = (db) => new Date(db.now() - IDLE_DAYS * DAY_MS);
 
