@@ -9,6 +9,7 @@ import { ActivityHeading } from './ActivityHeading';
 import { ActivityMap } from './ActivityMap';
 import { FactGrid } from './FactGrid';
 import { HostTools } from './HostTools';
+import { QuickActions } from './QuickActions';
 
 const PHASE_NOTICES = {
     started: { icon: 'pulse', message: 'Happening now.' },
@@ -34,6 +35,7 @@ export function ActivitySummary({ activity, isWhole }) {
                 {isWhole && <ParticipationNotices activity={activity} />}
                 {!notice && <JoinButton wide activity={activity} />}
                 {isEditable(activity, now) && <HostTools activity={activity} />}
+                <QuickActions activity={activity} />
             </Card>
         </View>
     );

@@ -8,7 +8,8 @@ import { Screen } from '../../components/common/Screen';
 import { useActivityAtOnce } from '../../hooks/activities/useActivityAtOnce';
 
 export function ActivityScreen({ route }) {
-    const query = useActivityAtOnce(route.params.activityId);
+    const { activityId } = route.params;
+    const query = useActivityAtOnce(activityId);
     const [menuOpen, setMenuOpen] = useState(false);
     const more = {
         icon: 'ellipsis-horizontal',
@@ -18,6 +19,7 @@ export function ActivityScreen({ route }) {
     return (
         <Screen title="Activity" actions={[query.data && more]}>
             <QueryView
+                key={activityId}
                 scroll
                 query={query}
                 goneTitle="This activity is no longer available"

@@ -5,7 +5,7 @@ import { useActivity } from '../../hooks/activities/useActivity';
 
 export function EditActivityScreen({ route }) {
     const query = useActivity(route.params.activityId);
-    if (query.data) return <EditActivityForm activity={query.data} />;
+    if (query.data) return <EditActivityForm key={query.data.id} activity={query.data} />;
     return (
         <Screen scroll title="Edit activity">
             <QueryPlaceholder query={query} />
