@@ -1,1 +1,5 @@
-export const screens = [];
+import { PhotoViewerScreen } from '../../screens/photos/PhotoViewerScreen';
+
+export const screens = [
+    { name: 'PhotoViewer', component: PhotoViewerScreen, options: { animation: 'fade' } },
+];
