@@ -1,1 +1,10 @@
-export const screens = [];
+import { CommentsScreen } from '../../screens/comments/CommentsScreen';
+
+export const screens = [
+    {
+        name: 'Comments',
+        component: CommentsScreen,
+        path: 'activities/:activityId/comments',
+        getId: ({ params }) => params.commentId ?? params.activityId,
+    },
+];
