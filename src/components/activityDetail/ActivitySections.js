@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { CommentsSection } from '../comments/CommentsSection';
 import { AppText } from '../common/AppText';
 import { SectionCard } from '../common/SectionCard';
 import { PaceGroupsSection } from '../participation/PaceGroupsSection';
@@ -24,6 +25,7 @@ export function ActivitySections({ activity, isWhole }) {
             {activity.hostStanding && activity.myRole !== 'host' && (
                 <HostSection activity={activity} />
             )}
+            {isWhole && <CommentsSection activity={activity} />}
         </View>
     );
 }

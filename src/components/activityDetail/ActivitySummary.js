@@ -5,6 +5,7 @@ import { Card } from '../common/Card';
 import { InlineNotice } from '../common/InlineNotice';
 import { JoinButton } from '../participation/JoinButton';
 import { ParticipationNotices } from '../participation/ParticipationNotices';
+import { PhotoCollage } from '../photos/PhotoCollage';
 import { ActivityHeading } from './ActivityHeading';
 import { ActivityMap } from './ActivityMap';
 import { FactGrid } from './FactGrid';
@@ -27,7 +28,11 @@ export function ActivitySummary({ activity, isWhole }) {
     const notice = PHASE_NOTICES[phaseOf(activity, now)];
     return (
         <View>
-            <ActivityMap activity={activity} />
+            {activity.photoUrls.length > 0 ? (
+                <PhotoCollage urls={activity.photoUrls} />
+            ) : (
+                <ActivityMap activity={activity} />
+            )}
             <Card style={styles.sheet}>
                 <ActivityHeading activity={activity} />
                 {notice && <InlineNotice {...notice} />}
@@ -35,7 +40,7 @@ export function ActivitySummary({ activity, isWhole }) {
                 {isWhole && <ParticipationNotices activity={activity} />}
                 {!notice && <JoinButton wide activity={activity} />}
                 {isEditable(activity, now) && <HostTools activity={activity} />}
-                <QuickActions activity={activity} />
+                {!activity.approximate && <QuickActions activity={activity} />}
             </Card>
         </View>
     );

@@ -1,6 +1,7 @@
 import { ACTIVITY_LIMITS } from '@turnout/rules/activities.js';
 import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
+import { PhotosField } from '../photos/PhotosField';
 
 export function DetailsSection({ control }) {
     return (
@@ -13,6 +14,7 @@ export function DetailsSection({ control }) {
                 placeholder="What to expect, what to bring, how to spot you"
                 limit={ACTIVITY_LIMITS.description.max}
             />
+            <PhotosField control={control} name="photoUrls" />
         </SectionCard>
     );
 }

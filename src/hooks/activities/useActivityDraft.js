@@ -1,6 +1,7 @@
 import { noop } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { accountStorage } from '../../services/accountStorage';
+import { discardPhotos } from '../../services/pickedPhotos';
 
 /**
  * The unposted form that the device keeps, one for each group and one for none. `values` is what was
@@ -24,7 +25,11 @@ export function useActivityDraft(groupId) {
             values,
             keep: (latest) => accountStorage.setItem(key, JSON.stringify(latest)).catch(noop),
             remove,
-            startOver: () => remove().then(() => setValues(null)),
+            async startOver() {
+                await remove();
+                discardPhotos(values.photoUrls);
+                setValues(null);
+            },
         };
     }, [key, values]);
 }

@@ -1,5 +1,6 @@
 import { noop } from '@tanstack/react-query';
 import { editActivity } from '../../services/activities';
+import { withUploadedPhotos } from '../../services/pickedPhotos';
 import { changedFields } from '../../utils/activityForm';
 import { useLeaveForm } from '../useLeaveForm';
 import { useToast } from '../useToast';
@@ -14,7 +15,7 @@ export function useEditActivity(form, activity) {
     const write = useActivityWrite({
         form,
         silent: true,
-        mutationFn: (changes) => editActivity(activity.id, changes),
+        mutationFn: withUploadedPhotos((changes) => editActivity(activity.id, changes)),
         onSuccess() {
             toast('Changes saved');
             leave();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { noop } from '@tanstack/react-query';
 import { postActivity } from '../../services/activities';
+import { withUploadedPhotos } from '../../services/pickedPhotos';
 import { useConfirm } from '../useConfirm';
 import { useIdempotencyKey } from '../useIdempotencyKey';
 import { useActivityWrite } from './useActivityWrite';
@@ -26,7 +27,7 @@ export function usePostActivity(form, draft) {
     const write = useActivityWrite({
         form,
         silent: true,
-        mutationFn: postOnce,
+        mutationFn: withUploadedPhotos(postOnce),
         onSuccess({ id }) {
             draft.remove();
             if (navigation.isFocused()) navigation.replace('Activity', { activityId: id });
