@@ -6,6 +6,7 @@ import { newRow, sql } from '../database/sql.js';
 import { moderates } from '../groups/roles.js';
 import { forbidden, found, notFound } from '../http/errors.js';
 import { areFriends } from '../people/relations.js';
+import { resolveReports } from '../reports/resolve.js';
 import { notifyOfComment, publishThreadChange } from './audience.js';
 import { countComment } from './pace.js';
 import { showsComment } from './view.js';
@@ -54,6 +55,10 @@ export async function removeComment(tx, viewer, commentId) {
         throw comment.shown
             ? forbidden('Only its author, the hosts and moderators can remove a comment')
             : notFound();
+    }
+    // Authors cannot close the reports against themselves: those keep the text, for staff.
+    if (comment.authorId !== viewer.id) {
+        await resolveReports(tx, { targetType: 'comment', targetId: commentId }, 'actioned');
     }
     // Before the removal, while the comment still makes its author one of the people involved.
     await publishThreadChange(tx, comment);

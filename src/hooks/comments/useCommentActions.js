@@ -45,6 +45,7 @@ export function useCommentActions(activity, { id, author, body }) {
                     targetType: 'comment',
                     targetId: id,
                     name: `${author.displayName}'s comment`,
+                    person: author,
                 }),
         },
         (isMine || activity.myRole) && {

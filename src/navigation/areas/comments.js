@@ -1,10 +1,5 @@
 import { CommentsScreen } from '../../screens/comments/CommentsScreen';
 
 export const screens = [
-    {
-        name: 'Comments',
-        component: CommentsScreen,
-        path: 'activities/:activityId/comments',
-        getId: ({ params }) => params.commentId ?? params.activityId,
-    },
+    { name: 'Comments', component: CommentsScreen, path: 'activities/:activityId/comments' },
 ];

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { Composer } from '../../components/comments/Composer';
 import { Thread } from '../../components/comments/Thread';
 import { QueryView } from '../../components/common/QueryView';
@@ -6,17 +6,16 @@ import { Screen } from '../../components/common/Screen';
 import { useActivity } from '../../hooks/activities/useActivity';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
-export function CommentsScreen({ route }) {
-    const { activityId, commentId, compose, replyTo } = route.params;
+export function CommentsScreen({ navigation, route }) {
+    const { activityId, commentId, from = commentId, compose, replyTo } = route.params;
     const { colors } = useAppTheme();
     const query = useActivity(activityId);
     const activity = query.data;
-    const [from, setFrom] = useState(commentId || null);
     const list = useRef(null);
     const composer = useRef(null);
 
     function moveTo(next) {
-        setFrom(next);
+        navigation.setParams({ from: next ?? '' });
         list.current?.scrollToOffset({ offset: 0 });
     }
 
@@ -35,7 +34,7 @@ export function CommentsScreen({ route }) {
                 <Thread
                     ref={list}
                     activity={activity}
-                    from={from}
+                    from={from || null}
                     highlightedId={commentId}
                     onMove={moveTo}
                     onReply={(handle) => composer.current?.replyTo(handle)}
