@@ -1,7 +1,7 @@
 import { accessActivity, requireManager } from '../activities/access.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
-import { forbidden } from '../http/errors.js';
+import { forbidden, notFound } from '../http/errors.js';
 import { nameMatches } from '../people/names.js';
 import { personColumns } from '../people/person.js';
 import { seesPerson } from '../people/relations.js';
@@ -12,7 +12,7 @@ const BY_TURN = pagedBy([['turn', 'p.turn', 'bigint']]);
 
 function requireSightOf(activity, status) {
     if (status !== 'going') requireManager(activity);
-    if (!activity.insider) throw forbidden('You can see who is going once you are approved');
+    if (!activity.insider) throw notFound();
     // A friend missing from this list would tell their inviter of a block with the host.
     if (status === 'invited' && activity.myRole !== 'host') {
         throw forbidden('Only the host can see everyone who is invited');

@@ -5,7 +5,7 @@ const MESSAGE_FIELD = {
     name: 'message',
     label: 'Message (optional)',
     placeholder: 'Say hello, and what you have done before',
-    hint: 'Only hosts read this. You see the meeting point once they approve you.',
+    hint: 'Only hosts read this. You get the meeting point once approved.',
     limit: PARTICIPATION_LIMITS.message.max,
     multiline: true,
 };

@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { usePeopleOf } from '../../hooks/participation/usePeopleOf';
+import { useOpenProfile } from '../../hooks/people/useOpenProfile';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Tappable } from '../common/Tappable';
 
 /** A strip of the first people going. The activity's own few stand in until it loads. */
 export function GoingFaces({ activity }) {
-    const navigation = useNavigation();
+    const openProfile = useOpenProfile();
     const going = usePeopleOf(activity.id, 'participants');
     const people = going.data ? going.items : activity.goingPreview;
     return (
@@ -21,7 +21,7 @@ export function GoingFaces({ activity }) {
                 <Tappable
                     key={person.id}
                     label={person.displayName}
-                    onPress={() => navigation.navigate('Person', { userId: person.id })}
+                    onPress={() => openProfile(person)}
                     style={styles.face}
                 >
                     <Avatar person={person} size={48} ring={Boolean(person.role)} />

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useInvite } from '../../hooks/participation/useInvite';
+import { useOpenProfile } from '../../hooks/people/useOpenProfile';
 import { FactPill } from '../common/FactPill';
 import { PersonRow } from '../common/PersonRow';
 import { PillButton } from '../common/PillButton';
@@ -15,14 +15,14 @@ const STATES = {
 
 /** Someone whom one tap invites, or where they already stand. */
 export function InviteRow({ activityId, person, note }) {
-    const navigation = useNavigation();
+    const openProfile = useOpenProfile();
     const { status, invite } = useInvite(activityId, person);
     return (
         <PersonRow
             card
             person={person}
             note={note}
-            onPress={() => navigation.navigate('Person', { userId: person.id })}
+            onPress={() => openProfile(person)}
             right={
                 status ? (
                     <FactPill {...STATES[status]} style={styles.state} />

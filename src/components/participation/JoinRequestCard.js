@@ -1,22 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useAnswerJoinRequest } from '../../hooks/participation/useAnswerJoinRequest';
+import { useOpenProfile } from '../../hooks/people/useOpenProfile';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { formatTimeAgo } from '../../utils/times';
 import { AppText } from '../common/AppText';
 import { PersonRow } from '../common/PersonRow';
-import { PillButton } from '../common/PillButton';
-import { PillRow } from '../common/PillRow';
+import { VerdictPills } from '../common/VerdictPills';
 import { StandingLine } from '../people/StandingLine';
 
-const VERDICTS = [
-    { verdict: 'approve', label: 'Approve', variant: 'filled' },
-    { verdict: 'decline', label: 'Decline', variant: 'outlined' },
-];
-
 export function JoinRequestCard({ activity, person }) {
-    const navigation = useNavigation();
+    const openProfile = useOpenProfile();
     const { colors } = useAppTheme();
     const answer = useAnswerJoinRequest(activity, person);
     return (
@@ -24,7 +18,7 @@ export function JoinRequestCard({ activity, person }) {
             card
             person={person}
             subtitle={`@${person.handle} · ${formatTimeAgo(person.joinedAt)}`}
-            onPress={() => navigation.navigate('Person', { userId: person.id })}
+            onPress={() => openProfile(person)}
         >
             <View style={styles.body}>
                 <StandingLine standing={person.standing} />
@@ -36,21 +30,11 @@ export function JoinRequestCard({ activity, person }) {
                         {person.message}
                     </AppText>
                 )}
-                <PillRow>
-                    {VERDICTS.map(({ verdict, label, variant }) => (
-                        <PillButton
-                            key={verdict}
-                            small
-                            grow
-                            variant={variant}
-                            label={label}
-                            spokenLabel={`${label} ${person.displayName}`}
-                            loading={answer.isPending && answer.variables === verdict}
-                            disabled={answer.isPending && answer.variables !== verdict}
-                            onPress={() => answer.mutate(verdict)}
-                        />
-                    ))}
-                </PillRow>
+                <VerdictPills
+                    labels={{ approve: 'Approve', decline: 'Decline' }}
+                    subject={person.displayName}
+                    write={answer}
+                />
             </View>
         </PersonRow>
     );

@@ -34,7 +34,7 @@ export function useJoin(activityId, { onSignedUp }) {
     async function offerWaitlist({ waitingCount }) {
         const accepted = await confirm({
             title: 'Activity is full',
-            message: `You'd be number ${waitingCount + 1} on the waitlist. Each seat that comes free goes to the first in line.`,
+            message: `You'd be number ${waitingCount + 1} on the waitlist. A free seat goes to the first in line.`,
             confirmLabel: 'Join waitlist',
             cancelLabel: 'Not now',
         });
