@@ -83,7 +83,6 @@ test('a draft outlasts an error, closing the app and a failed post', async ({
     await button(page, 'Post').click();
     await expect(page.getByText('Name the meeting point')).toBeInViewport();
     await field(page, 'Place name').fill('The gate');
-    await dropPin(page);
 
     await page.reload();
     await expect(page.getByText('Your draft was kept.')).toBeVisible();
@@ -97,6 +96,7 @@ test('a draft outlasts an error, closing the app and a failed post', async ({
         times: 1,
     });
     await button(page, 'Post').click();
+    await answer(page, 'Meet here');
     await button(page, 'Retry').click();
     await expect(heading(page, 'Hill repeats')).toBeVisible();
     expect(await host.list('/me/plans')).toMatchObject([

@@ -35,7 +35,8 @@ export function usePostActivity(form, draft) {
     });
 
     async function save(fields) {
-        const question = UNMOVED_PIN[form.getValues('pin').source];
+        const { source, ...pin } = form.getValues('pin');
+        const question = UNMOVED_PIN[source];
         if (
             question &&
             !(await confirm({
@@ -47,6 +48,8 @@ export function usePostActivity(form, draft) {
             form.setError('pin', { message: 'Tap the map where you will meet' });
             return;
         }
+        // It now counts as placed, so a retry does not ask again.
+        form.setValue('pin', pin);
         await write.mutateAsync(fields).catch(noop);
     }
 
