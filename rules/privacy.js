@@ -1,6 +1,8 @@
 /** Long enough for people to see what was cancelled, and for staff to look at open reports. */
 export const DAYS_UNTIL_PURGE = 14;
 
+export const EXPORT_FILE_NAME = 'turnout-data.json';
+
 /** What deleting an account does, as the app and the public page both say it. */
 export const DELETION_EFFECTS = {
     profile: {

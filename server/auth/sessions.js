@@ -1,4 +1,5 @@
 import { newRow, sql } from '../database/sql.js';
+import { forbidden } from '../http/errors.js';
 import { closeSockets } from '../realtime/publish.js';
 import { DAY_MS } from '../time.js';
 import { randomToken, sha256 } from './secrets.js';
@@ -7,11 +8,21 @@ export const IDLE_DAYS = 90;
 
 const idleCutoff = (db) => new Date(db.now() - IDLE_DAYS * DAY_MS);
 
+/** Makes sign-ins and suspensions of one subject take turns, even before it has an account. */
+export async function lockSubject(tx, subjectHash) {
+    await tx.run(sql`select pg_advisory_xact_lock(${subjectHash.readBigInt64BE()})`);
+}
+
 /** Opens a session for a sign-in subject, with a new account if it has none. */
 export async function openSession(tx, subject) {
+    const subjectHash = sha256(subject);
+    await lockSubject(tx, subjectHash);
+    if (await tx.one(sql`select from suspensions where subject_hash = ${subjectHash}`)) {
+        throw forbidden('This account is suspended for breaking the community rules.');
+    }
     const user = await tx.one(sql`
-        insert into users ${newRow({ authSubject: subject, createdAt: tx.now() })}
-        on conflict (auth_subject) do update set created_at = users.created_at
+        insert into users ${newRow({ authSubject: subject, subjectHash, createdAt: tx.now() })}
+        on conflict (auth_subject) do update set subject_hash = excluded.subject_hash
         returning id, listed`);
     const token = randomToken();
     await tx.run(sql`
@@ -39,6 +50,11 @@ export async function findViewer(db, token) {
 export async function closeSession(tx, { id, sessionId }) {
     await tx.run(sql`delete from sessions where id = ${sessionId}`);
     await closeSockets(tx, { userId: id, sessionId });
+}
+
+export async function closeAllSessions(tx, userId) {
+    await tx.run(sql`delete from sessions where user_id = ${userId}`);
+    await closeSockets(tx, { userId });
 }
 
 export async function removeIdleSessions(db) {

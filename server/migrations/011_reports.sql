@@ -3,7 +3,7 @@ create table reports (
     reporter_id uuid not null references users on delete cascade,
     target_type text not null check (target_type in ('user', 'activity', 'comment', 'group')),
     target_id uuid not null,
-    -- The person, the host or the author. Null for a group, which outlives its owner.
+    -- The person, or the target's host, author or owner.
     reported_user_id uuid references users on delete cascade,
     -- What the reporter saw, since the target may be edited or removed before anyone looks.
     reported_text text,
@@ -15,6 +15,7 @@ create table reports (
 create unique index reports_one_open on reports (target_type, target_id, reporter_id)
     where status = 'open';
 create index on reports (status, created_at, id);
+create index on reports (created_at, id);
 create index on reports (target_id);
 create index on reports (reporter_id);
 create index on reports (reported_user_id);

@@ -8,17 +8,17 @@ import { handleError, toApiError } from '../http/errorHandler.js';
 const styles = await readFile(path.join(import.meta.dirname, 'styles.css'), 'utf8');
 
 // Helmet's default policy would also send forms to https, which a local server does not speak.
-const contentSecurityPolicy = {
+const securityPolicy = (publicUrl) => ({
     useDefaults: false,
     directives: {
         defaultSrc: ["'none'"],
         styleSrc: [`'sha256-${sha256(styles).toString('base64')}'`],
-        imgSrc: ["'self'", 'data:'],
+        imgSrc: [new URL(publicUrl).origin, 'data:'],
         formAction: ["'self'"],
         frameAncestors: ["'none'"],
         baseUri: ["'none'"],
     },
-};
+});
 
 function sendErrorPage(error, request, reply) {
     const { status, message, headers } = toApiError(error);
@@ -29,6 +29,9 @@ function sendErrorPage(error, request, reply) {
     });
 }
 
+/** What comes before a page's own path where a proxy publishes the server under one. */
+export const basePath = (app) => new URL(app.settings.publicUrl).pathname.replace(/\/$/, '');
+
 /** Lets a plugin's routes call `sendPage`, and turns their refusals into pages too. */
 export async function servePages(app) {
     await app.register(view, {
@@ -36,10 +39,7 @@ export async function servePages(app) {
         root: path.join(import.meta.dirname, '..'),
         layout: 'pages/views/layout',
         production: true,
-        defaultContext: {
-            styles,
-            base: new URL(app.settings.publicUrl).pathname.replace(/\/$/, ''),
-        },
+        defaultContext: { styles, base: basePath(app) },
     });
     app.setErrorHandler(sendErrorPage);
 }
@@ -51,6 +51,6 @@ export async function servePages(app) {
  *     engines may list the page) and `preview`: `{ title, description, url, image }` for chat apps.
  */
 export function sendPage(reply, template, data) {
-    reply.helmet({ contentSecurityPolicy });
+    reply.helmet({ contentSecurityPolicy: securityPolicy(reply.server.settings.publicUrl) });
     return reply.header('cache-control', 'no-store').view(template, data);
 }

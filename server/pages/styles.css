@@ -156,6 +156,35 @@ hr {
     gap: 0.5rem;
 }
 
+.tabs {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 1rem;
+    border-bottom: 1px solid var(--border);
+}
+
+.tabs a,
+.tabs button {
+    padding: 0.75rem 0;
+    border: 0;
+    background: none;
+    color: var(--quiet);
+    font: inherit;
+    font-size: 0.875rem;
+    font-weight: 600;
+    text-decoration: none;
+    cursor: pointer;
+}
+
+.tabs button {
+    margin-left: auto;
+}
+
+.tabs [aria-current='page'] {
+    box-shadow: 0 2px var(--primary);
+    color: var(--on-tint);
+}
+
 .small {
     font-size: 0.875rem;
 }

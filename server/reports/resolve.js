@@ -1,43 +1,48 @@
 import { REPORTERS_TO_HIDE_A_COMMENT } from '@turnout/rules/reports.js';
+import { publishThreadChange } from '../comments/audience.js';
 import { sql } from '../database/sql.js';
 
 /** Whether the report `r` is about this target. */
 export const isAbout = ({ targetType, targetId }) =>
     sql`(r.target_type = ${targetType} and r.target_id = ${targetId})`;
 
-/**
- * Runs `change` on a target's reports. A comment is then hidden if enough people have open reports
- * on it or one was actioned, and shown otherwise.
- */
+/** Hides a comment if enough people have open reports on it or one was actioned, else shows it. */
+async function judgeComment(tx, target) {
+    // Deleted accounts do not count, or one person could report, start afresh and report again.
+    const changed = await tx.one(sql`
+        update comments set hidden = not hidden
+        where id = ${target.targetId} and hidden <> (
+            select count(*) filter (where r.status = 'actioned') > 0
+                or count(*) filter (where r.status = 'open' and reporter.listed)
+                    >= ${REPORTERS_TO_HIDE_A_COMMENT}
+            from reports r join users reporter on reporter.id = r.reporter_id
+            where ${isAbout(target)})
+        returning activity_id, author_id`);
+    if (changed) await publishThreadChange(tx, changed);
+}
+
+/** Runs `change` on a target's reports, and keeps a reported comment in step with them. */
 export async function changeReports(tx, target, change) {
     if (target.targetType !== 'comment') return change();
 
     // Without the lock, simultaneous reporters would not count each other.
     await tx.run(sql`select from comments where id = ${target.targetId} for no key update`);
     const result = await change();
-    // Deleted accounts do not count, or one person could report, start afresh and report again.
-    await tx.run(sql`
-        update comments set hidden = (
-            select count(*) filter (where r.status = 'actioned') > 0
-                or count(*) filter (where r.status = 'open' and reporter.listed)
-                    >= ${REPORTERS_TO_HIDE_A_COMMENT}
-            from reports r join users reporter on reporter.id = r.reporter_id
-            where ${isAbout(target)})
-        where id = ${target.targetId}`);
+    await judgeComment(tx, target);
     return result;
 }
 
 /**
- * Closes a target's open reports as 'actioned' or 'dismissed': all of them, or the one with
- * `reportId`. That hides or restores a comment. Taking anything else down is the caller's job.
+ * Marks a target's open reports, or its one with `reportId`, 'actioned' or 'dismissed'. That hides
+ * or restores a comment. Taking anything else down is the caller's job.
  *
- * @returns how many reports it closed
+ * @returns how many reports it marked
  */
 export function resolveReports(tx, target, status, { reportId } = {}) {
+    const which = reportId ? sql`r.id = ${reportId}` : sql`r.status = 'open'`;
     return changeReports(tx, target, () =>
         tx.run(sql`
             update reports r set status = ${status}
-            where ${isAbout(target)} and r.status = 'open'
-                and ${reportId ? sql`r.id = ${reportId}` : sql`true`}`),
+            where ${isAbout(target)} and ${which} and r.status <> 'actioned'`),
     );
 }

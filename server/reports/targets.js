@@ -27,7 +27,9 @@ const REPORTABLE = {
         where c.id = ${id} and not c.hidden and ${seesPerson(viewerId, 'u')}
             and ${canSee(viewerId)} and ${isInsider(viewerId)}`,
     group: (viewerId, id) => sql`
-        select null as user_id, ${TARGET_TEXT.group} as text from groups g where g.id = ${id}`,
+        select m.user_id, ${TARGET_TEXT.group} as text
+        from groups g join group_members m on m.group_id = g.id and m.role = 'owner'
+        where g.id = ${id}`,
 };
 
 /** A target's `text` and the `userId` behind it, or undefined where the viewer cannot see it. */

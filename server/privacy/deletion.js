@@ -1,0 +1,28 @@
+import { sql } from '../database/sql.js';
+import { releaseUnsightedAround } from '../participation/release.js';
+import { withdrawPerson } from './withdraw.js';
+
+/** Two of their friends may have been friends of friends through this person alone. */
+async function endFriendships(tx, userId) {
+    await tx.run(sql`delete from friendships where ${userId} in (requester_id, addressee_id)`);
+    await tx.run(sql`delete from friends where friend_id = ${userId}`);
+    const friends = await tx.many(
+        sql`delete from friends where user_id = ${userId} returning friend_id`,
+    );
+    await releaseUnsightedAround(
+        tx,
+        friends.map(({ friendId }) => friendId),
+    );
+}
+
+/** Everything that happens at once. The subject and the handle are free for a new account. */
+export async function deleteAccount(tx, { id }) {
+    await tx.run(sql`
+        update users set deletion_requested_at = ${tx.now()}, auth_subject = null, handle = null
+        where id = ${id}`);
+    await withdrawPerson(tx, id);
+    await endFriendships(tx, id);
+    await tx.run(sql`
+        update activities set taken_down = true
+        where host_id = ${id} and ends_at(start_at, duration_min) <= ${tx.now()}`);
+}
