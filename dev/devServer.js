@@ -19,6 +19,7 @@ export async function startDevServer({ host = LOOPBACK, port, appUrl, now, ...se
         googleKeys,
         googleClientIds,
         corsOrigins: appUrl ? [LOCAL_PAGES, appUrl] : [LOCAL_PAGES],
+        contact: 'help@turnout.example',
         logger: { level: 'warn' },
         plugins: [routes, accountRoutes, streetRoutes],
         ...settings,

@@ -1,5 +1,5 @@
-import { forbidden, notFound, unauthorized } from '../http/errors.js';
-import { secretsMatch } from './secrets.js';
+import { forbidden, unauthorized } from '../http/errors.js';
+import { requireStaffToken } from './staffToken.js';
 import { findViewer } from './sessions.js';
 
 const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -25,12 +25,7 @@ const ACCESS_CHECKS = {
     /** A WebSocket handshake cannot carry headers. */
     socket: (request) => requireSession(request, request.query.token),
 
-    staff(request) {
-        const { adminToken } = request.server.settings;
-        if (!adminToken) throw notFound();
-        if (!secretsMatch(bearerToken(request) ?? '', adminToken))
-            throw unauthorized('Send the staff token');
-    },
+    staff: (request) => requireStaffToken(request, bearerToken(request)),
 };
 
 /** Guards every route by its `config.access`, and sets `request.viewer`. */

@@ -11,43 +11,40 @@ export function rateLimitOf({ method, config }) {
     );
 }
 
-/** Counts each route's calls per account, or per address where there is none, across instances. */
-export function limitRates(app) {
-    const limiters = new Map();
+/** Counts uses of each key, across instances. */
+export function createLimiter(db, perMinute) {
+    return new RateLimiterPostgres({
+        storeClient: db.pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: '',
+        points: perMinute,
+        duration: 60,
+    });
+}
 
-    function limiterFor(points) {
-        if (!limiters.has(points)) {
-            limiters.set(
-                points,
-                new RateLimiterPostgres({
-                    storeClient: app.db.pool,
-                    storeType: 'pool',
-                    tableName: 'rate_limits',
-                    tableCreated: true,
-                    clearExpiredByTimeout: false,
-                    keyPrefix: '',
-                    points,
-                    duration: 60,
-                }),
-            );
-        }
-        return limiters.get(points);
+/** Counts one use of `key`; a 429 where that is past the limit. */
+export async function spend(limiter, key, message = DEFAULT_MESSAGE) {
+    try {
+        await limiter.consume(key);
+    } catch (refusal) {
+        if (!(refusal instanceof RateLimiterRes)) throw refusal;
+        throw rateLimited(message, Math.max(1, Math.ceil(refusal.msBeforeNext / 1000)));
     }
+}
+
+/** Counts each route's calls per account, or per address where there is none. */
+export function limitRates(app) {
+    const limiters = {};
 
     app.addHook('preHandler', async (request) => {
         const { config, url } = request.routeOptions;
         const limit = rateLimitOf({ method: request.method, config });
         if (!limit || request.is404) return;
-        try {
-            await limiterFor(limit.perMinute).consume(
-                `${request.viewer?.id ?? request.ip} ${request.method} ${url}`,
-            );
-        } catch (refusal) {
-            if (!(refusal instanceof RateLimiterRes)) throw refusal;
-            throw rateLimited(
-                limit.message ?? DEFAULT_MESSAGE,
-                Math.max(1, Math.ceil(refusal.msBeforeNext / 1000)),
-            );
-        }
+        limiters[limit.perMinute] ??= createLimiter(app.db, limit.perMinute);
+        const key = `${request.viewer?.id ?? request.ip} ${request.method} ${url}`;
+        await spend(limiters[limit.perMinute], key, limit.message);
     });
 }

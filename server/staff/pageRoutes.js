@@ -2,6 +2,7 @@ import formBody from '@fastify/formbody';
 import { pageQuery } from '@turnout/rules/paging.js';
 import { id } from '@turnout/rules/values.js';
 import { z } from 'zod';
+import { requireStaffToken } from '../auth/staffToken.js';
 import { ApiError } from '../http/errors.js';
 import { basePath, sendPage, servePages } from '../pages/render.js';
 import {
@@ -14,7 +15,6 @@ import {
 import { decideReport } from './decisions.js';
 import { listReportedTargets } from './reports.js';
 import { liftSuspension, listSuspensions } from './suspensions.js';
-import { requireStaffToken } from './token.js';
 import * as wording from './wording.js';
 
 const CHOICES = {

@@ -1,4 +1,4 @@
-import { secretsMatch } from '../auth/secrets.js';
+import { secretsMatch } from './secrets.js';
 import { notFound, unauthorized } from '../http/errors.js';
 import { createLimiter, spend } from '../http/rateLimits.js';
 
