@@ -31,6 +31,10 @@ async function decode(bytes) {
             `This photo is over ${UPLOAD_LIMITS.megapixels} megapixels. Choose a smaller one.`,
         );
     }
+    // Memory grows with the width, however few the rows.
+    if (Math.max(width, height) > UPLOAD_LIMITS.longSide) {
+        throw tooLarge('This photo is too long and narrow. Crop it, or choose another.');
+    }
     const { data, info } = await source
         .resize(within(PHOTO_LIMITS.longSide))
         .flatten({ background: 'white' })

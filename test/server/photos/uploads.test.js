@@ -141,3 +141,10 @@ test('uploading needs a session, but no profile yet', async () => {
     const url = await uploadPhoto(await signIn(server, 'newcomer'));
     assert.equal((await downloadPhoto(url)).width, 60);
 });
+
+test('a strip that is too wide to decode cheaply is refused', async () => {
+    await assert.rejects(uploadPhoto(person, await picture(50_001, 1).png().toBuffer()), {
+        status: 413,
+        message: /too long and narrow/,
+    });
+});
