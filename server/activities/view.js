@@ -59,8 +59,11 @@ export function selectActivities(
             not sight.insider as approximate,
             (select count(*) > 0 from pace_groups where activity_id = a.id) as has_pace_groups,
             array_to_json(array(
-                select photo_url(photo_id) from activity_photos
-                where activity_id = a.id and host.id is not null order by position
+                select photo_url(attached.photo_id) from activity_photos attached
+                where activity_id = a.id and host.id is not null and (
+                    select owner.listed from photos p join users owner on owner.id = p.owner_id
+                    where p.id = attached.photo_id)
+                order by position
             )) as photo_urls,
             ${SEATS_TAKEN} as going_count,
             ${goingPreview(viewer.id)} as going_preview,

@@ -2,6 +2,7 @@
 // file on the device. This follows each such file from the picker to the server.
 import { noop } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { isUploaded } from '../utils/photos';
 import { ApiError } from './ApiError';
 import { deleteFile, keepFile, listFiles, openFile } from './device/photoFiles';
@@ -36,11 +37,11 @@ export function discardPhotos(photos) {
     return Promise.allSettled(photos.filter((photo) => !isUploaded(photo)).map(deleteFile));
 }
 
-/** For signing out. */
+/** For signing out: the picked files, and the copies of the photos that were shown. */
 export async function discardAllPhotos() {
     await lastInLine;
     uploads.clear();
-    await discardPhotos(await listFiles());
+    await Promise.all([listFiles().then(discardPhotos), Image.clearDiskCache()]);
 }
 
 async function send(name, kept) {

@@ -3,6 +3,7 @@ import { meQuery } from './account';
 import { openAccountStorage, wipeAccountStorage } from './accountStorage';
 import { createSession, revokeSession } from './auth';
 import { setCredentials } from './client';
+import { discardAllPhotos } from './pickedPhotos';
 import { createQueryClient } from './queryClient';
 import { restoreAndKeepSaved } from './savedCache';
 
@@ -66,7 +67,12 @@ export function createSessionStore({ googleSignIn, tokenStore, reminders }, onEx
     async function endSession() {
         suspend();
         publish(nobody('signedOut'));
-        await Promise.allSettled([tokenStore.clear(), reminders.clear(), wipeAccountStorage()]);
+        await Promise.allSettled([
+            tokenStore.clear(),
+            reminders.clear(),
+            wipeAccountStorage(),
+            discardAllPhotos(),
+        ]);
     }
 
     async function resume() {

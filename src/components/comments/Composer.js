@@ -54,7 +54,9 @@ export function Composer({ activity, compose, replyTo, onSent, ref }) {
                 <SwitchRow
                     icon="megaphone-outline"
                     label="Send as announcement"
-                    hint={announcing ? 'Pinned, and sent to everyone going or waiting.' : undefined}
+                    hint={
+                        announcing ? 'Pins it, and notifies everyone going or waiting.' : undefined
+                    }
                     value={announcing}
                     onChange={setAnnouncing}
                     style={styles.announce}
