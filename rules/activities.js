@@ -61,6 +61,7 @@ const activityFields = z.object({
         .max(ACTIVITY_LIMITS.photos.max, `Add at most ${ACTIVITY_LIMITS.photos.max} photos`)
         .optional(),
     paceGroups: paceGroupsInput.optional(),
+    routeId: id.nullish(),
 });
 
 export const newActivity = activityFields.extend({
@@ -154,6 +155,7 @@ export function isEditable(activity, now) {
 export const activityDetail = activity.extend({
     myRole: z.enum(['host', 'cohost', 'moderator']).nullable(),
     series: series.nullable(),
+    routeId: z.string().nullable(),
     hostStanding: standing.nullable(),
     ...participationDetail,
 });

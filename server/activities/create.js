@@ -6,7 +6,7 @@ import { prepareFields } from './fields.js';
 import { insertDates } from './insertDates.js';
 
 /** Posts an activity, or every date of a series, and returns the id of the first. */
-export async function createActivity(tx, viewer, { recurrence, ...sent }) {
+export async function createActivity(tx, viewer, { recurrence, routeId, ...sent }) {
     const activity = { ...prepareFields(sent, tx.now()), hostId: viewer.id };
     checkAudience(activity);
     if (activity.groupId) await requireMembership(tx, viewer, activity.groupId);
@@ -15,7 +15,7 @@ export async function createActivity(tx, viewer, { recurrence, ...sent }) {
         ? await startSeries(tx, activity, recurrence)
         : { starts: [activity.startAt] };
     const ids = await insertDates(tx, { ...activity, seriesId }, starts);
-    await setAttachments(tx, viewer, ids, activity);
+    await setAttachments(tx, viewer, ids, { ...activity, routeId });
     await announceActivity(tx, { ...activity, id: ids[0] });
     return ids[0];
 }

@@ -86,7 +86,7 @@ export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
     const phase = phaseOf(activity, tx.now());
     if (REFUSALS[phase]) throw conflict(phase, REFUSALS[phase]);
 
-    const { photoUrls, paceGroups, ...columns } = prepareFields(sent, tx.now(), activity);
+    const { photoUrls, paceGroups, routeId, ...columns } = prepareFields(sent, tx.now(), activity);
     const edited = { ...activity, ...columns, editedAlone: !toTheEnd };
     const move = columns.startAt && moveBetween(activity, edited);
     const edits = dates.map((before) => {
@@ -99,9 +99,11 @@ export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
     });
     await checkEdits(tx, viewer, activity, edits);
 
-    const changed = photoUrls || paceGroups ? edits : changing(edits, Object.keys(columns));
+    const attachments = { photoUrls, paceGroups, routeId };
+    const attaches = Object.values(attachments).some((value) => value !== undefined);
+    const changed = attaches ? edits : changing(edits, Object.keys(columns));
     await writeEdits(tx, changed, columns);
-    await setAttachments(tx, viewer, idsOf(edits), { photoUrls, paceGroups, editedId: activityId });
+    await setAttachments(tx, viewer, idsOf(edits), { ...attachments, editedId: activityId });
     if (move && toTheEnd) await movePattern(tx, activity.seriesId, move);
     await settlePeople(tx, viewer, changed, columns);
 }

@@ -22,7 +22,10 @@ export function prepareFields(sent, now, current = {}) {
         if (sent.paceGroups?.length > 0) {
             throw invalid({ paceGroups: 'Pace groups are for runs, hikes, walks and rides' });
         }
-        if (DISTANCE_SPORTS.includes(current.sport)) fields.paceGroups = [];
+        if (DISTANCE_SPORTS.includes(current.sport)) {
+            fields.paceGroups = [];
+            fields.routeId ??= null;
+        }
     }
     return fields;
 }

@@ -7,14 +7,14 @@ export async function insertDates(tx, model, starts) {
             insert into activities (
                 host_id, group_id, series_id, sport, other_label, title, description, start_at,
                 time_zone, duration_min, lat, lng, place_label, pace_level, pace_text, capacity,
-                visibility, needs_approval, updated_at)
+                visibility, needs_approval, route_id, updated_at)
             values (
                 ${model.hostId}, ${model.groupId}, ${model.seriesId}, ${model.sport},
                 ${model.otherLabel}, ${model.title}, ${model.description},
                 unnest(${starts}::timestamptz[]), ${model.timeZone}, ${model.durationMin},
                 ${model.lat}, ${model.lng}, ${model.placeLabel}, ${model.paceLevel},
                 ${model.paceText}, ${model.capacity}, ${model.visibility}, ${model.needsApproval},
-                ${tx.now()})
+                ${model.routeId}, ${tx.now()})
             returning id, host_id, start_at, updated_at
         ), seats as (
             insert into participations (activity_id, user_id, status, joined_at)
