@@ -49,6 +49,7 @@ export function newActivityValues({ me, origin, groupId = null, now }) {
         needsApproval: false,
         photoUrls: [],
         paceGroups: [],
+        routeId: null,
     };
     return { ...values, title: suggestTitle(values) };
 }

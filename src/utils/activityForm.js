@@ -22,6 +22,7 @@ export function toFormValues(activity) {
         visibility: activity.visibility,
         needsApproval: activity.needsApproval,
         photoUrls: activity.photoUrls,
+        routeId: activity.routeId,
         paceGroups: activity.paceGroups.map(({ id, label, pace, leader }) => ({
             id,
             label,
@@ -38,7 +39,7 @@ function toFields({ pin, capacity, repeats, ...values }) {
         ...pin,
         otherLabel: values.sport === 'other' ? values.otherLabel : null,
         capacity: capacity.trim() === '' ? null : Number(capacity.normalize('NFKC')),
-        paceGroups: DISTANCE_SPORTS.includes(values.sport) ? values.paceGroups : [],
+        ...(!DISTANCE_SPORTS.includes(values.sport) && { paceGroups: [], routeId: null }),
         recurrence: repeats ? values.recurrence : undefined,
         timeZone: deviceTimeZone(),
     };

@@ -6,6 +6,7 @@ import { SectionCard } from '../common/SectionCard';
 import { PaceGroupsSection } from '../participation/PaceGroupsSection';
 import { PeopleGoingSection } from '../participation/PeopleGoingSection';
 import { OtherDatesSection } from '../series/OtherDatesSection';
+import { RouteSection } from '../tracks/RouteSection';
 import { HostSection } from './HostSection';
 import { PlaceSection } from './PlaceSection';
 
@@ -19,6 +20,7 @@ export function ActivitySections({ activity, isWhole }) {
                 </SectionCard>
             )}
             <PlaceSection activity={activity} />
+            {activity.routeId && <RouteSection activity={activity} />}
             {isWhole && <PeopleGoingSection activity={activity} />}
             {isWhole && <PaceGroupsSection activity={activity} />}
             {activity.series && <OtherDatesSection activity={activity} />}

@@ -21,7 +21,7 @@ const SECTIONS = [
     { Section: PaceSection, fields: ['paceLevel', 'paceText'] },
     { Section: WhoSection, fields: ['groupId', 'visibility', 'capacity'] },
     { Section: DetailsSection, fields: ['description', 'photoUrls'] },
-    { Section: MoreOptions, fields: ['paceGroups', 'route'] },
+    { Section: MoreOptions, fields: ['paceGroups', 'routeId'] },
 ];
 
 /**

@@ -8,16 +8,17 @@ import { Icon } from '../common/Icon';
 import { MenuRow } from '../common/MenuRow';
 import { SwitchField } from '../common/SwitchField';
 import { PaceGroupsField } from '../participation/PaceGroupsField';
+import { RouteField } from '../tracks/RouteField';
 
 /** What organisers need and most people don't. It starts open where any of it is in use. */
 export function MoreOptions({ control, activity }) {
-    const { defaultValues, errors } = useFormState({ control, name: ['paceGroups', 'route'] });
-    const { needsApproval, paceGroups, route } = defaultValues;
+    const { defaultValues, errors } = useFormState({ control, name: ['paceGroups', 'routeId'] });
+    const { needsApproval, paceGroups, routeId } = defaultValues;
     const [unfolded, setUnfolded] = useState(
-        needsApproval || paceGroups.length > 0 || Boolean(route),
+        needsApproval || paceGroups.length > 0 || Boolean(routeId),
     );
     const coversGround = DISTANCE_SPORTS.includes(useWatch({ control, name: 'sport' }));
-    const mustShow = Boolean(errors.paceGroups ?? errors.route);
+    const mustShow = Boolean(errors.paceGroups ?? errors.routeId);
     if (mustShow && !unfolded) setUnfolded(true);
 
     return (
@@ -47,6 +48,7 @@ export function MoreOptions({ control, activity }) {
                             activityId={activity?.id}
                         />
                     )}
+                    {coversGround && <RouteField control={control} activity={activity} />}
                 </View>
             )}
         </Card>
