@@ -37,7 +37,7 @@ export function MentionSuggestions({ typed, onChoose }) {
                     <AppText variant="label" numberOfLines={1} style={styles.name}>
                         {friend.displayName}
                     </AppText>
-                    <AppText variant="small" tone="quiet" numberOfLines={1} style={styles.name}>
+                    <AppText variant="small" tone="quiet" numberOfLines={1} style={styles.handle}>
                         {`@${friend.handle}`}
                     </AppText>
                 </Tappable>
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     list: { maxHeight: TOUCH_TARGET * 3.5 },
     row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     name: { flexShrink: 1 },
+    handle: { maxWidth: '50%' },
     note: { paddingVertical: spacing.md },
 });
