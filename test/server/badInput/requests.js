@@ -1,5 +1,5 @@
 // Builds requests for a route from its own schemas: mostly valid, with faults mixed in.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { z } from 'zod';
 import { hoursFromNow } from '../../support/activities.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EARTH_RADIUS_KM, haversineKm, toRadians } from '@turnout/rules/geo.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sql } from '../../../server/database/sql.js';
 import { idsOf } from '../../support/activities.js';
 import { signUpMany } from '../../support/people.js';
