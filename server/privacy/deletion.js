@@ -1,4 +1,5 @@
 import { sql } from '../database/sql.js';
+import { found } from '../http/errors.js';
 import { releaseUnsightedAround } from '../participation/release.js';
 import { withdrawPerson } from './withdraw.js';
 
@@ -25,4 +26,10 @@ export async function deleteAccount(tx, { id }) {
     await tx.run(sql`
         update activities set taken_down = true
         where host_id = ${id} and ends_at(start_at, duration_min) <= ${tx.now()}`);
+}
+
+/** For a person who asks staff because they cannot sign in, as when they are suspended. */
+export async function deleteAccountByHandle(tx, handle) {
+    const user = await tx.one(sql`select id from users where handle = ${handle} for no key update`);
+    await deleteAccount(tx, found(user));
 }

@@ -1,5 +1,8 @@
 import { pageOf, pageQuery } from '@turnout/rules/paging.js';
+import { handle } from '@turnout/rules/text.js';
+import { z } from 'zod';
 import { idParams, noContent } from '../http/schemas.js';
+import { deleteAccountByHandle } from '../privacy/deletion.js';
 import { decideReport } from './decisions.js';
 import { listReports, readReport } from './reports.js';
 import { decision, reportsQuery, staffReport, suspension } from './schemas.js';
@@ -60,6 +63,22 @@ export default async function staffRoutes(app) {
         },
         async ({ params }, reply) => {
             await app.db.transaction((tx) => liftSuspension(tx, params.id));
+            return reply.status(204).send();
+        },
+    );
+
+    app.delete(
+        '/admin/accounts/:handle',
+        {
+            config,
+            schema: {
+                summary: "Delete an account at its owner's request",
+                params: z.object({ handle }),
+                response: noContent,
+            },
+        },
+        async ({ params }, reply) => {
+            await app.db.transaction((tx) => deleteAccountByHandle(tx, params.handle));
             return reply.status(204).send();
         },
     );

@@ -31,7 +31,7 @@ export async function liftSuspension(tx, suspensionId) {
     const restored = await tx.one(sql`
         with lifted as (delete from suspensions where id = ${suspensionId} returning subject_hash)
         update users set suspended_at = null
-        where subject_hash = (select subject_hash from lifted) and suspended_at is not null
+        where subject_hash = (select subject_hash from lifted) and deletion_requested_at is null
         returning id`);
     if (restored) await restoreActivities(tx, restored.id);
 }

@@ -63,6 +63,7 @@ test('a taken-down series is gone with its photos, and its people are told once'
     await decide(staff, await report(going, 'activity', dates[1]), 'actioned');
 
     assert.equal(await photoStatus(photoUrl), 404);
+    await assert.rejects(host.post(`/series/${dates[0].seriesId}/extend`), { status: 404 });
     for (const person of [host, going, waiting]) {
         for (const date of dates) await assert.rejects(person.get(pathOf(date)), { status: 404 });
         assert.deepEqual(await person.list('/me/plans'), []);

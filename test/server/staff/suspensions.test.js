@@ -87,3 +87,16 @@ test('the author of actioned content is suspended only on request', async () => 
 
     await assertSuspended(author);
 });
+
+test('staff can delete a suspended account, and lifting does not bring it back', async () => {
+    const offender = await signUp(server);
+    const activity = await postActivity(offender);
+    await decide(staff, await report(reporter, 'user', offender), 'actioned');
+
+    await staff.delete(`/admin/accounts/@${offender.handle.toUpperCase()}`);
+    await assertSuspended(offender);
+    await liftLatest();
+
+    await assert.rejects(reporter.get(pathOf(activity)), { status: 404 });
+    assert.equal((await signIn(server, offender.subject)).isNew, true);
+});
