@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { phaseOf } from '@turnout/rules/activities.js';
+import { hasSignedUp } from '@turnout/rules/seats.js';
 import { useState } from 'react';
 import { useHide } from '../../hooks/people/useHide';
+import { useSharePlan } from '../../hooks/safety/useSharePlan';
 import { useMe } from '../../hooks/useMe';
 import { ActionSheet } from '../common/ActionSheet';
 import { ShareToGroupSheet } from '../groups/ShareToGroupSheet';
@@ -9,8 +11,10 @@ import { ShareToGroupSheet } from '../groups/ShareToGroupSheet';
 export function ActivityMenu({ activity, visible, onClose }) {
     const navigation = useNavigation();
     const hide = useHide();
+    const sharePlan = useSharePlan();
     const [sharing, setSharing] = useState(false);
-    const upcoming = phaseOf(activity, new Date()) === 'upcoming';
+    const phase = phaseOf(activity, new Date());
+    const upcoming = phase === 'upcoming';
     const isOwn = useMe().id === activity.hostId;
     const { id: activityId, title } = activity;
 
@@ -19,6 +23,13 @@ export function ActivityMenu({ activity, visible, onClose }) {
     }
 
     const actions = [
+        (upcoming || phase === 'started') &&
+            hasSignedUp(activity) && {
+                icon: 'shield-checkmark-outline',
+                label: 'Share my plan',
+                hint: 'Tell someone where you will be, and until when',
+                onPress: () => sharePlan(activity),
+            },
         upcoming &&
             (isOwn || activity.visibility === 'public') && {
                 icon: 'people-circle-outline',
@@ -35,6 +46,7 @@ export function ActivityMenu({ activity, visible, onClose }) {
                     targetType: 'activity',
                     targetId: activityId,
                     name: title,
+                    person: activity.host,
                 }),
         },
     ];
