@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { pageOf, pageQuery } from './paging.js';
 import { person } from './people.js';
-import { sport } from './sports.js';
 import { id, queryValue } from './values.js';
 
 /** What `targetId` names, for each type of notification. */
@@ -50,7 +49,6 @@ export const notification = z.object({
     actor: person.nullable(),
     activityTitle: z.string().nullable(),
     activityStartAt: z.date().nullable(),
-    sport: sport.nullable(),
     groupName: z.string().nullable(),
     commentBody: z.string().nullable(),
     targetGone: z.boolean().describe('There is nothing left to open'),

@@ -2,7 +2,7 @@ import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { moderates } from '../groups/roles.js';
 import { personJson } from '../people/person.js';
-import { hasHidden, seesPerson } from '../people/relations.js';
+import { blockedEitherWay, hasHidden } from '../people/relations.js';
 import { changesPlans, mayHearOf, shuns, targets } from './audience.js';
 
 const NEWEST_FIRST = pagedBy([['seq', 'n.seq', 'bigint']], 'desc');
@@ -14,10 +14,14 @@ function mayNameActor(viewerId) {
         and (select listed from users where id = n.actor_id))`;
 }
 
-/** The notice of a lost seat outlives sight of the activity, but not its host or a takedown. */
+/**
+ * A notice with a known title outlives sight of the activity, but not a block. Only a cancellation
+ * also outlives a takedown or its host's account, so that nobody turns up.
+ */
 function mayRecallActivity(viewerId) {
     return sql`(
-        select not a.taken_down and ${seesPerson(viewerId, 'host')}
+        select not ${blockedEitherWay(viewerId, sql`host.id`)}
+            and (n.type = 'activity_cancelled' or (host.listed and not a.taken_down))
         from activities a join users host on host.id = a.host_id
         where a.id = n.activity_id)`;
 }
@@ -44,7 +48,7 @@ async function countUnread(db, viewer) {
 async function readPage(db, viewer, query) {
     const rows = await db.many(sql`
         select n.seq, n.id, n.user_id, n.type, n.target_id, n.activity_id, n.group_id, n.read,
-            n.created_at, a.sport, g.name as group_name, c.body as comment_body,
+            n.created_at, g.name as group_name, c.body as comment_body,
             coalesce(n.known_title, a.title) as activity_title,
             coalesce(n.known_start_at, a.start_at) as activity_start_at,
             case when ${mayNameActor(viewer.id)} then ${personJson('actor')} end as actor,

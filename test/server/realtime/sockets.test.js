@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { CLOSE_CODES, MAX_SOCKETS_PER_PERSON } from '@turnout/rules/realtime.js';
 import { notify } from '../../../server/notifications/notify.js';
-import { closeSockets, publish } from '../../../server/realtime/publish.js';
+import { publish } from '../../../server/realtime/publish.js';
 import { postActivity } from '../../support/activities.js';
 import { noticesOf, signIn, signUp, signUpMany } from '../../support/people.js';
 import { pathOf } from '../../support/seats.js';
@@ -84,7 +84,7 @@ test('a socket needs a session', async () => {
     }
 });
 
-test('signing out closes that session’s sockets on every instance, and no other', async () => {
+test('signing out closes that session’s sockets on every instance, and deletion the rest', async () => {
     const phone = await signUp(server);
     const tablet = await signIn(server, phone.subject);
     const ended = [await openSocket(server, phone), await openSocket(other, phone)];
@@ -94,7 +94,7 @@ test('signing out closes that session’s sockets on every instance, and no othe
     for (const { closed } of ended) assert.equal(await closed, CLOSE_CODES.sessionEnded);
     await flush(phone, kept);
 
-    await closeSockets(server.db, { userId: phone.id });
+    await tablet.delete('/me');
     assert.equal(await kept.closed, CLOSE_CODES.sessionEnded);
 });
 
