@@ -1,5 +1,6 @@
 import { createGoogleKeys } from './auth/google.js';
 import { readSettings } from './settings.js';
+import { closeOnSignal } from './shutdown.js';
 import { startServer } from './start.js';
 
 try {
@@ -8,7 +9,7 @@ try {
         googleKeys: createGoogleKeys(),
         logger: true,
     });
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
+    closeOnSignal(server);
 } catch (error) {
     console.error(`Turnout cannot start.\n${error.message || error.code}`);
     process.exit(1);
