@@ -41,7 +41,7 @@ export const NOTIFICATION_WORDING = {
     comment: { icon: 'chatbubble', text: '{actor} commented on {activity}' },
     mention: { icon: 'at', text: '{actor} mentioned you in {activity}' },
     announcement: { icon: 'megaphone', text: '{actor} posted an announcement in {activity}' },
-    cheer: { icon: 'heart', text: '{actor} sent you a cheer for {activity}' },
+    cheer: { icon: 'heart', text: '{actor} cheered you on for {activity}' },
     group_activity: { icon: 'calendar', text: '{actor} posted {activity} in {group}' },
     group_request: { icon: 'hand-left', text: '{actor} asked to join {group}' },
     group_approved: {

@@ -7,12 +7,16 @@ function createRefresher(queryClient) {
     let waiting = [];
     let timer;
 
-    function flush() {
+    async function flush() {
         const keys = waiting;
         waiting = [];
-        queryClient.invalidateQueries({
-            predicate: ({ queryKey }) => keys.some((key) => partialMatchKey(queryKey, key)),
-        });
+        const predicate = ({ queryKey }) => keys.some((key) => partialMatchKey(queryKey, key));
+        // A fetch under way may have read before the event, so it finishes and then runs again.
+        await queryClient.refetchQueries(
+            { predicate, fetchStatus: 'fetching' },
+            { cancelRefetch: false },
+        );
+        queryClient.invalidateQueries({ predicate });
     }
 
     return {
