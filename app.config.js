@@ -1,5 +1,6 @@
 const APPLICATION_ID = 'app.turnout.mobile';
 const PINK = '#D81B60';
+const CALENDAR_REASON = 'Turnout adds the activities you choose to your calendar.';
 
 export default {
     name: 'Turnout',
@@ -30,6 +31,8 @@ export default {
             'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.WRITE_EXTERNAL_STORAGE',
+            'android.permission.READ_CALENDAR',
+            'android.permission.WRITE_CALENDAR',
         ],
     },
     web: { favicon: 'src/assets/favicon.png', themeColor: PINK },
@@ -57,6 +60,16 @@ export default {
                     'Turnout uses the photos you choose for your profile and your activities.',
                 cameraPermission: false,
                 microphonePermission: false,
+            },
+        ],
+        [
+            'expo-calendar',
+            // Only iOS 16 asks: elsewhere the system's new-event dialog needs no permission.
+            {
+                writeOnlyAccess: true,
+                calendarPermission: CALENDAR_REASON,
+                writeOnlyCalendarPermission: CALENDAR_REASON,
+                remindersPermission: false,
             },
         ],
         ['expo-secure-store', { faceIDPermission: false }],

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { phaseOf } from '@turnout/rules/activities.js';
 import { hasSignedUp } from '@turnout/rules/seats.js';
 import { useState } from 'react';
+import { useAddToCalendar } from '../../hooks/calendar/useAddToCalendar';
 import { useHide } from '../../hooks/people/useHide';
 import { useSharePlan } from '../../hooks/safety/useSharePlan';
 import { useMe } from '../../hooks/useMe';
@@ -10,6 +11,7 @@ import { ShareToGroupSheet } from '../groups/ShareToGroupSheet';
 
 export function ActivityMenu({ activity, visible, onClose }) {
     const navigation = useNavigation();
+    const addToCalendar = useAddToCalendar();
     const hide = useHide();
     const sharePlan = useSharePlan();
     const [sharing, setSharing] = useState(false);
@@ -23,6 +25,11 @@ export function ActivityMenu({ activity, visible, onClose }) {
     }
 
     const actions = [
+        upcoming && {
+            icon: 'calendar-outline',
+            label: 'Add to calendar',
+            onPress: () => addToCalendar(activity),
+        },
         (upcoming || phase === 'started') &&
             hasSignedUp(activity) && {
                 icon: 'shield-checkmark-outline',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { phaseOf } from '@turnout/rules/activities.js';
+import { useAddToCalendar } from '../../hooks/calendar/useAddToCalendar';
 import { CheersBar } from '../cheers/CheersBar';
 import { PillButton } from '../common/PillButton';
 
@@ -7,6 +8,15 @@ import { PillButton } from '../common/PillButton';
 export function QuickActions({ activity }) {
     const navigation = useNavigation();
     const open = (screen) => () => navigation.navigate(screen, { activityId: activity.id });
+    const addToCalendar = useAddToCalendar();
+    const next = activity.myRole
+        ? { icon: 'link-outline', label: 'Share link', onPress: open('ShareLink') }
+        : activity.myStatus === 'going' && {
+              icon: 'calendar-outline',
+              label: 'Calendar',
+              spokenLabel: 'Add to calendar',
+              onPress: () => addToCalendar(activity),
+          };
     return (
         <CheersBar activityId={activity.id}>
             <PillButton
@@ -16,14 +26,8 @@ export function QuickActions({ activity }) {
                 label="Comment"
                 onPress={open('Comments')}
             />
-            {activity.myRole && phaseOf(activity, new Date()) === 'upcoming' && (
-                <PillButton
-                    small
-                    variant="tinted"
-                    icon="link-outline"
-                    label="Share link"
-                    onPress={open('ShareLink')}
-                />
+            {next && phaseOf(activity, new Date()) === 'upcoming' && (
+                <PillButton small variant="tinted" {...next} />
             )}
         </CheersBar>
     );

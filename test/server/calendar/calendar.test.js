@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { endOf } from '@turnout/rules/activities.js';
 import { CALENDAR_FEED_LIMITS } from '@turnout/rules/calendar.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { hoursFromNow, idsOf, postActivity } from '../../support/activities.js';
 import { createClient } from '../../support/client.js';
 import { eventsAt, eventsIn, makeAddress, visit } from '../../support/links.js';
