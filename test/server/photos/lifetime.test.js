@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { hoursFromNow, postActivity } from '../../support/activities.js';
 import { signUp, signUpMany } from '../../support/people.js';
 import { photoStatus, uploadPhoto } from '../../support/photos.js';
-import { pathOf } from '../../support/seats.js';
+import { enrol, pathOf } from '../../support/seats.js';
 import { postSeries } from '../../support/series.js';
 import { startTestServer } from '../../support/server.js';
 
@@ -75,4 +75,17 @@ test('an upload that is attached to nothing is removed after a day', async (t) =
     await assert.rejects(person.patch('/me', { photoUrl: urls[2] }), {
         fields: { photoUrl: 'Upload this photo again' },
     });
+});
+
+test("a co-host adds to the host's photos, and takes only their own when they delete their account", async () => {
+    const [host, cohost] = await signUpMany(server, 2);
+    const photoUrls = [await uploadPhoto(host), await uploadPhoto(cohost)];
+    const activity = await postActivity(host, { photoUrls: [photoUrls[0]] });
+    await enrol(activity, [cohost]);
+    await host.put(pathOf(activity, 'cohosts', cohost.id));
+    assert.deepEqual((await cohost.patch(pathOf(activity), { photoUrls })).photoUrls, photoUrls);
+
+    await cohost.delete('/me');
+    assert.deepEqual((await host.get(pathOf(activity))).photoUrls, [photoUrls[0]]);
+    assert.deepEqual(await statusesOf(photoUrls), [200, 404]);
 });
