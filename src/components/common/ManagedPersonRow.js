@@ -4,8 +4,8 @@ import { ActionSheet } from './ActionSheet';
 import { PersonRow } from './PersonRow';
 import { RoundIconButton } from './RoundIconButton';
 
-/** A person's card that opens their profile, with a menu of `actions` where there are any. */
-export function ManagedPersonRow({ person, note, actions }) {
+/** A person's card that opens their profile, with any `accessory` and then a menu of any `actions`. */
+export function ManagedPersonRow({ person, note, accessory, actions }) {
     const openProfile = useOpenProfile();
     const [menuOpen, setMenuOpen] = useState(false);
     return (
@@ -16,14 +16,17 @@ export function ManagedPersonRow({ person, note, actions }) {
                 note={note}
                 onPress={() => openProfile(person)}
                 right={
-                    actions.length > 0 && (
-                        <RoundIconButton
-                            icon="ellipsis-horizontal"
-                            variant="quiet"
-                            label={`Manage ${person.displayName}`}
-                            onPress={() => setMenuOpen(true)}
-                        />
-                    )
+                    <>
+                        {accessory}
+                        {actions.length > 0 && (
+                            <RoundIconButton
+                                icon="ellipsis-horizontal"
+                                variant="quiet"
+                                label={`Manage ${person.displayName}`}
+                                onPress={() => setMenuOpen(true)}
+                            />
+                        )}
+                    </>
                 }
             />
             <ActionSheet

@@ -5,6 +5,7 @@ import { ChipsField } from '../common/ChipsField';
 import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
 import { PinField } from '../map/PinField';
+import { AvatarField } from '../photos/AvatarField';
 
 const SPORT_OPTIONS = toOptions(SPORTS);
 
@@ -13,6 +14,7 @@ export function ProfileFields({ control, onChangeName }) {
     return (
         <>
             <SectionCard title="About you" icon="person-outline">
+                <AvatarField control={control} name="photoUrl" />
                 <TextField
                     control={control}
                     name="displayName"

@@ -8,7 +8,7 @@ import { useMe } from '../useMe';
  * @param schema `profile` or `profileSetup` from the rules. The form holds the home area as `home`.
  */
 export function useProfileForm(schema) {
-    const { displayName, handle, sports, homeLat, homeLng } = useMe();
+    const { displayName, handle, photoUrl, sports, homeLat, homeLng } = useMe();
     return useForm({
         resolver: zodResolver(
             schema.omit({ homeLat: true, homeLng: true }).extend({ home: point }),
@@ -16,6 +16,7 @@ export function useProfileForm(schema) {
         defaultValues: {
             displayName: displayName ?? '',
             handle: handle ?? '',
+            photoUrl,
             sports,
             home: homeLat === null ? null : { lat: homeLat, lng: homeLng },
         },

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { updateProfile } from '../../services/account';
+import { withUploadedPhotos } from '../../services/pickedPhotos';
 import { queryKeys } from '../../services/queryKeys';
 import { useWrite } from '../useWrite';
 
@@ -7,8 +8,9 @@ import { useWrite } from '../useWrite';
 export function useSaveProfile(form) {
     const queryClient = useQueryClient();
     return useWrite({
-        mutationFn: ({ home, ...profile }) =>
+        mutationFn: withUploadedPhotos(({ home, ...profile }) =>
             updateProfile({ ...profile, homeLat: home.lat, homeLng: home.lng }),
+        ),
         form,
         fieldOfCode: { handle_taken: 'handle' },
         invalidates: [
