@@ -28,6 +28,8 @@ export async function buildApp({
         bodyLimit: MAX_JSON_BYTES,
         requestTimeout: 120_000,
         trustProxy: settings.trustProxy ?? false,
+        // A request that arrives during the drain is served, not given a 503 of another shape.
+        return503OnClosing: false,
         frameworkErrors: handleError,
     });
 
