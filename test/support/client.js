@@ -19,7 +19,7 @@ export function createClient(server, token) {
             request.body = JSON.stringify(data);
             request.headers['content-type'] = 'application/json';
         }
-        const response = await fetch(url, request);
+        const response = await (server.fetch ?? fetch)(url, request);
         const isJson = response.headers.get('content-type')?.includes('json');
         return {
             status: response.status,
