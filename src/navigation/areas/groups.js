@@ -9,17 +9,13 @@ import { TransferGroupScreen } from '../../screens/groups/TransferGroupScreen';
 
 export const tab = { name: 'Groups', component: GroupsScreen, path: 'groups', icon: 'people' };
 
-const ofOneGroup = [
+export const screens = [
     { name: 'Group', component: GroupScreen, path: 'groups/:groupId' },
     { name: 'GroupMembers', component: GroupMembersScreen, path: 'groups/:groupId/members' },
     { name: 'GroupSettings', component: GroupSettingsScreen, path: 'groups/:groupId/settings' },
     { name: 'EditGroup', component: EditGroupScreen, path: 'groups/:groupId/edit' },
     { name: 'TransferGroup', component: TransferGroupScreen, path: 'groups/:groupId/transfer' },
     { name: 'ModerationQueue', component: ModerationQueueScreen, path: 'groups/:groupId/queue' },
-];
-
-export const screens = [
-    ...ofOneGroup.map((screen) => ({ ...screen, getId: ({ params }) => params.groupId })),
     {
         name: 'CreateGroup',
         component: CreateGroupScreen,

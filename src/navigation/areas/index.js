@@ -27,7 +27,7 @@ const AREAS = [
 
 /**
  * The screens above the tabs. A `path`, such as 'activities/:activityId', makes one a deep link.
- * @type {{ name: string, component: Function, path?: string, options?: object, getId?: Function }[]}
+ * @type {{ name: string, component: Function, path?: string, options?: object }[]}
  */
 export const SCREENS = AREAS.flatMap((area) => area.screens ?? []);
 

@@ -7,7 +7,6 @@ const ofActivity = (name, component, path) => ({
     name,
     component,
     path: `activities/:activityId/${path}`,
-    getId: ({ params }) => params.activityId,
 });
 
 export const screens = [
