@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 // The mocks that these libraries publish for their native halves.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -15,6 +16,11 @@ jest.mock(
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Android's date and time dialogs, which a test answers through `open`.
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+    NativeModules[`RNC${name}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
+
 // The cache keeps entries for weeks, and those timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
     setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
@@ -26,4 +32,7 @@ timeoutManager.setTimeoutProvider({
 // A first render compiles React Native's lazy modules, which is slow on a small machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+    onlineManager.setOnline(true);
+    return AsyncStorage.clear();
+});
