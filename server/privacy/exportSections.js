@@ -54,7 +54,7 @@ export const EXPORT_SECTIONS = {
     activities: (me) => sql`
         select id, group_id, series_id, sport, other_label, title, description, start_at,
             time_zone, duration_min, lat, lng, place_label, pace_level, pace_text, capacity,
-            visibility, needs_approval, status, taken_down, updated_at
+            visibility, needs_approval, route_id, status, taken_down, updated_at
         from activities where host_id = ${me} order by start_at`,
     series: (me) => sql`
         select id, weekdays, clock_time, time_zone, until_date from series
@@ -65,6 +65,9 @@ export const EXPORT_SECTIONS = {
     heldSeats: (me) => sql`
         select activity_id, name, attended, created_at from held_seats
         where activity_id in (${hostedBy(me)}) order by created_at`,
+    routes: (me) => sql`
+        select id, distance_m, ascent_m, segments, created_at from tracks
+        where owner_id = ${me} order by created_at`,
     participations: (me) => sql`
         select p.activity_id, ${knownActivity(me, sql`p.activity_id`)} as activity, p.status,
             p.joined_at, p.is_cohost, p.message, p.attended,

@@ -3,6 +3,7 @@ import { meQuery } from './account';
 import { openAccountStorage, wipeAccountStorage } from './accountStorage';
 import { createSession, revokeSession } from './auth';
 import { setCredentials } from './client';
+import { forgetSharedFiles } from './device/files';
 import { discardAllPhotos } from './pickedPhotos';
 import { createQueryClient } from './queryClient';
 import { restoreAndKeepSaved } from './savedCache';
@@ -72,6 +73,7 @@ export function createSessionStore({ googleSignIn, tokenStore, reminders }, onEx
             reminders.clear(),
             wipeAccountStorage(),
             discardAllPhotos(),
+            forgetSharedFiles(),
         ]);
     }
 

@@ -1,20 +1,9 @@
 import { endOf } from '@turnout/rules/activities.js';
 import { SPORTS } from '../constants/sports';
+import { webMapUrl } from './openInMaps';
+import { formatMoment } from './times';
 
-const MOMENT = {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-};
-
-const formatMoment = (instant) => new Date(instant).toLocaleString(undefined, MOMENT);
-const webMapUrl = ({ lat, lng }) =>
-    `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)},${lng.toFixed(6)}`;
-
-/** An activity as a message for someone who is not on Turnout, and may read it days later. */
+/** An activity as a message for someone who is not on Turnout. */
 export function describePlan(activity) {
     const { title, sport, otherLabel, host, approximate, placeLabel, startAt } = activity;
     return [

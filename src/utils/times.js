@@ -25,6 +25,11 @@ function dateOptions(instant, now) {
     };
 }
 
+function clockOptions() {
+    const hourCycle = { true: 'h23', false: 'h12' }[uses24HourClock()];
+    return { hour: 'numeric', minute: '2-digit', ...(hourCycle && { hourCycle }) };
+}
+
 /** The device's IANA time zone, such as "America/Chicago". */
 export function deviceTimeZone() {
     return getCalendars()[0].timeZone;
@@ -45,11 +50,13 @@ export function formatDay(instant, now = new Date()) {
 
 /** "6:30 PM" or "18:30", as the device's clock shows it. */
 export function formatClock(instant) {
-    const hourCycle = { true: 'h23', false: 'h12' }[uses24HourClock()];
-    return formatWith(
-        { hour: 'numeric', minute: '2-digit', ...(hourCycle && { hourCycle }) },
-        instant,
-    );
+    return formatWith(clockOptions(), instant);
+}
+
+/** "Sat, Jan 9, 6:30 PM CST", for someone who reads it on another day or in another zone. */
+export function formatMoment(instant) {
+    const day = { weekday: 'short', ...dateOptions(instant, new Date()) };
+    return formatWith({ ...day, ...clockOptions(), timeZoneName: 'short' }, instant);
 }
 
 /** "Tomorrow, 6:30 PM". */

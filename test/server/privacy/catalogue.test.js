@@ -15,8 +15,10 @@ const IMPERSONAL = {
 
 const NOT_EXPORTED = {
     activity_shares: 'It does not record who shared',
+    calendar_feeds: 'It holds only a token',
     comment_times: 'It only counts comments towards their limit',
     idempotency_keys: 'It only recognises a repeated request',
+    links: 'It holds only a token',
     rate_limits: 'It only counts requests',
 };
 
@@ -28,6 +30,7 @@ const SECTION_OF = {
     group_members: 'groups',
     held_seats: 'heldSeats',
     pace_groups: 'paceGroups',
+    tracks: 'routes',
     users: 'profile',
 };
 

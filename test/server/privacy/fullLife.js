@@ -1,5 +1,6 @@
 import { activityBody, postActivity } from '../../support/activities.js';
 import { comment } from '../../support/comments.js';
+import { asUpload, pointsNorth, recording } from '../../support/gpx.js';
 import { createGroup } from '../../support/groups.js';
 import { befriend, signUp, signUpMany } from '../../support/people.js';
 import { uploadPhoto } from '../../support/photos.js';
@@ -21,6 +22,8 @@ async function host(person, { friend, stranger }) {
     });
     await person.post(pathOf(activity, 'held-seats'), { name: MARK });
     await person.post(pathOf(activity, 'invitations'), { userIds: [friend.id] });
+    await person.put(pathOf(activity, 'route'), asUpload(recording(pointsNorth(activity, 2000))));
+    await person.post(pathOf(activity, 'link'));
     const club = await createGroup(friend, { members: [person] });
     await person.post(pathOf(activity, 'shares'), { groupId: club.id });
 
@@ -51,6 +54,7 @@ export async function liveAFullLife(server) {
     const person = await signUp(server, { handle: MARK, displayName: MARK });
     const [friend, stranger, foe] = await signUpMany(server, 3);
     await person.patch('/me', { photoUrl: await uploadPhoto(person) });
+    await person.post('/me/calendar');
     await befriend(person, friend);
     await stranger.post('/friends/requests', { userId: person.id });
     const { group, activity } = await host(person, { friend, stranger });
