@@ -47,10 +47,26 @@ test('ical.js reads the feed back to the same titles, places and instants', asyn
     assert.ok(text.split('\r\n').every((line) => Buffer.byteLength(line) <= 75));
 });
 
-test('a control character, which a calendar may refuse the whole feed for, becomes a space', async () => {
+test('lines are written as RFC 5545 asks, whatever was pasted and wherever the pin is', async () => {
     const host = await signUp(server);
-    await postActivity(host, { title: 'Pasted\vtitle' });
-    assert.deepEqual(await titlesAt(await subscribe(host)), ['Pasted title']);
+    const title = 'One, two;\vthree\\\r\nEND:VEVENT\rX';
+    const { startAt } = await postActivity(host, {
+        title,
+        startAt: onTheHour(24),
+        lat: 0,
+        lng: 1e-7,
+    });
+    const lines = (await visit(await subscribe(host))).text.split('\r\n');
+
+    for (const line of [
+        'VERSION:2.0',
+        'X-WR-CALNAME:Turnout',
+        'REFRESH-INTERVAL;VALUE=DURATION:PT1H',
+        `DTSTART:${startAt.replace(/[-:]|\.000/g, '')}`,
+        String.raw`SUMMARY:One\, two\; three\\\nEND:VEVENT\nX`,
+        'GEO:0;0',
+    ])
+        assert.ok(lines.includes(line), line);
 });
 
 test('three dates keep their UIDs, and SEQUENCE rises for one that is moved or cancelled', async () => {
