@@ -36,7 +36,12 @@ export default async function linkPageRoutes(app) {
             ...page,
             token,
             openUrl: screenUrl(app, `links/${token}`),
-            preview: { title: page.title, description: page.summary, url: pageUrl(app, token) },
+            preview: {
+                title: page.title,
+                description: page.summary,
+                url: pageUrl(app, token),
+                image: `${app.settings.publicUrl}/link-preview.png`,
+            },
         });
     });
 

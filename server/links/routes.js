@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { linkTarget, linkToken } from '@turnout/rules/links.js';
 import { z } from 'zod';
 import { accessActivity, lockActivity, requireManager } from '../activities/access.js';
@@ -6,6 +7,8 @@ import { idParams } from '../http/schemas.js';
 import { manageAddress, pageUrl } from './addresses.js';
 import { resolveLink } from './targets.js';
 import { tokensIn } from './tokens.js';
+
+const previewImage = await readFile(new URL('preview.png', import.meta.url));
 
 export default async function linkRoutes(app) {
     const page = { params: idParams('id'), urlOf: (token) => pageUrl(app, token) };
@@ -40,5 +43,15 @@ export default async function linkRoutes(app) {
             },
         },
         ({ viewer, params }) => resolveLink(app.db, viewer, params.token),
+    );
+
+    app.get(
+        '/link-preview.png',
+        { config: { access: 'public' }, schema: { hide: true } },
+        (request, reply) =>
+            reply
+                .type('image/png')
+                .header('cache-control', 'public, max-age=86400')
+                .send(previewImage),
     );
 }

@@ -85,7 +85,7 @@ test("a moderated group's link leads to a request", async ({ newPerson, openApp 
     const [owner, newcomer] = [await newPerson(), await newPerson()];
     const group = await createGroup(owner, { type: 'moderated' });
     const ownerPage = await openApp(owner, { path: groupPath(group), ...CLIPBOARD });
-    await press(ownerPage, 'Invite');
+    await ownerPage.getByRole('button', { name: 'Invite people' }).click();
     const page = await openApp(newcomer, {
         path: await createAndCopyLink(ownerPage, 'share-group'),
     });

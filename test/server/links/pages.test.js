@@ -41,6 +41,7 @@ test("a public activity's page gives its local time, place and seats, and names 
         previewOf(text, 'description'),
         'Sun, Mar 14, 3:00 – 4:00 PM CDT · The fountain · 2 seats left',
     );
+    assert.equal((await visit(previewOf(text, 'image'))).headers.get('content-type'), 'image/png');
     assert.ok(text.includes(`href="turnout://links/${tokenOf(url)}">Open in Turnout`));
     assert.match(text, /name="robots" content="noindex"/);
     assert.equal(headers.get('cache-control'), 'no-store');
