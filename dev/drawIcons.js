@@ -1,8 +1,8 @@
-// Draws the pictures in src/assets/. Run `npm run icons` after changing the mark.
+// Draws the app's icons and its links' preview. Run `npm run icons` after changing the mark.
 import path from 'node:path';
 import sharp from 'sharp';
 
-const ASSETS = path.join(import.meta.dirname, '../src/assets');
+const ROOT = path.join(import.meta.dirname, '..');
 
 const PIN =
     'M512 52C728 52 892 214 892 424C892 644 694 826 552 956Q512 990 472 956C330 826 132 644 132 424C132 214 296 52 512 52Z';
@@ -48,11 +48,13 @@ const PICTURES = [
     { name: 'splash', size: 1024, scale: 1 },
     { name: 'splash-dark', size: 1024, scale: 1, ink: '#FF4081' },
     { name: 'favicon', size: 96, scale: 0.86, cornerRadius: 224 },
+    // Chat apps show a picture this small beside the words, and a larger one above them.
+    { name: 'preview', folder: 'server/links', size: 256, scale: 0.76, cornerRadius: 0 },
 ];
 
-for (const { name, size, ...look } of PICTURES) {
+for (const { name, folder = 'src/assets', size, ...look } of PICTURES) {
     const image = sharp(Buffer.from(picture(look))).resize(size);
     // The App Store refuses an icon with an alpha channel.
     if (name === 'icon') image.removeAlpha();
-    await image.png({ compressionLevel: 9 }).toFile(path.join(ASSETS, `${name}.png`));
+    await image.png({ compressionLevel: 9 }).toFile(path.join(ROOT, folder, `${name}.png`));
 }

@@ -58,6 +58,7 @@ async function run() {
         host,
         port,
         appUrl,
+        appLinkPrefix: phone ? undefined : `${appUrl}/`,
         adminToken,
     });
 

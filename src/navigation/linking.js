@@ -1,6 +1,5 @@
+import { LINK_PREFIX } from '@turnout/rules/links.js';
 import { SCREENS, TABS } from './areas';
-
-export const LINK_PREFIX = 'turnout://';
 
 function pathsOf(screens) {
     const linked = screens.filter(({ path }) => path !== undefined);

@@ -1,6 +1,6 @@
+import { LINK_PREFIX } from '@turnout/rules/links.js';
 import { useEffect, useMemo, useRef } from 'react';
 import { Linking } from 'react-native';
-import { LINK_PREFIX } from './linking';
 
 /** Holds the link that launched the app, or the last to arrive before anyone was signed in. */
 export function useWaitingLink(signedIn) {

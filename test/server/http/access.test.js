@@ -11,6 +11,7 @@ const PUBLIC_ROUTES = [
     'GET /health',
     'GET /openapi.json',
     'POST /auth/google',
+    'GET /link-preview.png',
     'GET /rules',
     'GET /privacy',
     'GET /delete-account',
