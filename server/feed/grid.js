@@ -16,21 +16,39 @@ export function reachOf(centre, radiusKm) {
     return { lat: toDegrees(angle), lng: sine >= 1 ? 180 : toDegrees(Math.asin(sine)) };
 }
 
-function span(centre, reach) {
-    return [-1, 1].map((side) =>
-        Math.floor((centre + side * (reach + ROUNDING_MARGIN)) * CELLS_PER_DEGREE),
-    );
+const withMargin = ({ west, south, east, north }) => ({
+    west: west - ROUNDING_MARGIN,
+    south: south - ROUNDING_MARGIN,
+    east: east + ROUNDING_MARGIN,
+    north: north + ROUNDING_MARGIN,
+});
+
+/**
+ * Edges that hold every match of a search: its circle's, narrowed to `box` away from the
+ * antimeridian. Across it, `west` is under -180 or `east` over 180.
+ */
+export function edgesAround(centre, radiusKm, box) {
+    const reach = reachOf(centre, radiusKm);
+    const [west, east] = [centre.lng - reach.lng, centre.lng + reach.lng];
+    const [south, north] = [centre.lat - reach.lat, centre.lat + reach.lat];
+    if (!box || box.west > box.east || west < -180 || east > 180)
+        return withMargin({ west, south, east, north });
+    return withMargin({
+        west: Math.max(west, box.west),
+        south: Math.max(south, box.south),
+        east: Math.min(east, box.east),
+        north: Math.min(north, box.north),
+    });
 }
 
-/** Every cell that can hold an activity within `radiusKm` of `centre`. */
-export function cellsAround(centre, radiusKm) {
-    const reach = reachOf(centre, radiusKm);
-    const [firstRow, lastRow] = span(centre.lat + 90, reach.lat);
-    const [firstColumn, lastColumn] = span(centre.lng + 180, reach.lng);
-    const width = Math.min(lastColumn - firstColumn + 1, COLUMNS);
+/** Every cell that the edges touch. */
+export function cellsWithin({ west, south, east, north }) {
+    const index = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
+    const firstColumn = index(west + 180);
+    const width = Math.min(index(east + 180) - firstColumn + 1, COLUMNS);
 
     const cells = [];
-    for (let row = firstRow; row <= lastRow; row += 1) {
+    for (let row = index(south + 90); row <= index(north + 90); row += 1) {
         for (let step = 0; step < width; step += 1) {
             cells.push(row * COLUMNS + ((firstColumn + step + COLUMNS) % COLUMNS));
         }

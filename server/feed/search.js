@@ -3,7 +3,14 @@ import { isInsider, isListedFor, knownPlace } from '../activities/visibility.js'
 import { join, sql } from '../database/sql.js';
 import { invalid } from '../http/errors.js';
 import { dayBounds, knownTimeZone } from '../time.js';
-import { cellsAround } from './grid.js';
+import { cellsWithin, edgesAround } from './grid.js';
+
+/** Only a shortcut: it is too wide to drop a match, so it tells nothing of a hidden pin. */
+function nearEdges({ west, south, east, north }) {
+    const wraps = west < -180 || east > 180;
+    return sql`a.lat between ${south} and ${north}
+        and a.lng between ${wraps ? -180 : west} and ${wraps ? 180 : east}`;
+}
 
 function inBox(place, { west, south, east, north }) {
     // A box whose west edge is east of its east edge crosses the antimeridian.
@@ -19,7 +26,8 @@ export function nearbySearch(viewer, query, now, options) {
     const place = knownPlace(isInsider(viewer.id), origin);
     const timeZone = query.tz ? knownTimeZone(query.tz, 'tz') : 'UTC';
 
-    const conditions = [sql`a.status <> 'completed' and a.start_at > ${now}`];
+    const edges = edgesAround(origin, query.radius, query.box);
+    const conditions = [sql`a.status <> 'completed' and a.start_at > ${now}`, nearEdges(edges)];
     if (query.sport) conditions.push(sql`a.sport = ${query.sport}`);
     if (query.date) {
         const [from, until] = dayBounds(query.date, timeZone);
@@ -31,7 +39,7 @@ export function nearbySearch(viewer, query, now, options) {
     return {
         origin,
         place,
-        cells: sql`unnest(${cellsAround(origin, query.radius)}::integer[]) searched (cell)`,
+        cells: sql`unnest(${cellsWithin(edges)}::integer[]) searched (cell)`,
         matches: join(conditions, ' and '),
     };
 }

@@ -4,7 +4,7 @@ import { NEARBY_KM } from '@turnout/rules/geo.js';
 import { originOf } from '../activities/view.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
-import { cellsAround } from '../feed/grid.js';
+import { cellsWithin, edgesAround } from '../feed/grid.js';
 import { relatedPersonColumns, SENDER_WAITS } from '../friends/status.js';
 import { blockedEitherWay, hasHidden } from './relations.js';
 import { friendsOf } from './standing.js';
@@ -65,7 +65,7 @@ export async function suggestPeople(db, viewer, page) {
     if (!viewer.listed) return STRONGEST_FIRST.toPage([], page);
 
     const home = originOf(viewer);
-    const cells = cellsAround(home, NEARBY_KM);
+    const cells = cellsWithin(edgesAround(home, NEARBY_KM));
     const mySports = sql`(select sports from users where id = ${viewer.id})::text[]`;
     const isNearby = sql`haversine_km(${home.lat}, ${home.lng}, u.home_lat, u.home_lng) <= ${NEARBY_KM}`;
     const isCandidate = sql`${isNearby} and ${isStranger(viewer.id)}`;
