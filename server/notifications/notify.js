@@ -26,7 +26,7 @@ export async function notify(
 ) {
     const createdAt = tx.now();
     const recipients = Array.isArray(to) ? sql`${to}::uuid[]` : sql`array(${to})`;
-    const told = await tx.many(sql`
+    const insert = sql`
         insert into notifications (
             user_id, type, actor_id, target_id, activity_id, group_id, known_title, known_start_at,
             created_at)
@@ -40,12 +40,12 @@ export async function notify(
             and ${type} <> all(recipient.muted_notifications)
             and (${changesPlans(type)} or not actor.shunned)
             and ${activityId && !known ? mayHearOf(RECIPIENT, activityId, type) : sql`true`}
-        returning user_id, id`);
+        returning user_id, id`;
+    // As one value: thousands of rows would cost the driver several times the memory.
+    const { deliveries } = await tx.one(sql`
+        with told as (${insert})
+        select coalesce(json_agg(array[user_id, id]), '[]') as deliveries from told`);
 
-    await publish(
-        tx,
-        { type, targetId, activityId, groupId, createdAt },
-        told.map(({ userId, id }) => [userId, id]),
-    );
-    return told.map(({ userId }) => userId);
+    await publish(tx, { type, targetId, activityId, groupId, createdAt }, deliveries);
+    return deliveries.map(([userId]) => userId);
 }

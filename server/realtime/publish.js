@@ -8,8 +8,8 @@ const DELIVERIES_PER_MESSAGE = 90;
 async function send(tx, messages) {
     if (messages.length === 0) return;
     await tx.run(sql`
-        select pg_notify(${EVENTS_CHANNEL}, message)
-        from unnest(${messages.map((message) => JSON.stringify(message))}::text[]) message`);
+        select pg_notify(${EVENTS_CHANNEL}, message::text)
+        from json_array_elements(${JSON.stringify(messages)}) message`);
 }
 
 /**
