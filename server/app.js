@@ -53,6 +53,10 @@ export async function buildApp({
     app.setNotFoundHandler((request, reply) => handleError(notFound(), request, reply));
 
     await app.register(helmet);
+    // Otherwise a phone's HTTP stack keeps every answer on disk, where signing out cannot reach it.
+    app.addHook('onRequest', async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+    });
     if (settings.corsOrigins) {
         await app.register(cors, {
             origin: settings.corsOrigins,

@@ -48,7 +48,6 @@ function toEvent(activity, url) {
 function sendCalendar(reply, properties, events) {
     return reply
         .type('text/calendar; charset=utf-8')
-        .header('cache-control', 'no-store')
         .header('content-disposition', 'attachment; filename="turnout.ics"')
         .send(ICAL.stringify(['vcalendar', properties, events]));
 }

@@ -52,5 +52,5 @@ export async function servePages(app) {
  */
 export function sendPage(reply, template, data) {
     reply.helmet({ contentSecurityPolicy: securityPolicy(reply.server.settings.publicUrl) });
-    return reply.header('cache-control', 'no-store').view(template, data);
+    return reply.view(template, data);
 }

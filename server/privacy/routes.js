@@ -40,7 +40,6 @@ export default async function privacyRoutes(app) {
             const data = await exportData(app.db, viewer);
             return reply
                 .header('content-disposition', `attachment; filename="${EXPORT_FILE_NAME}"`)
-                .header('cache-control', 'no-store')
                 .send(data);
         },
     );

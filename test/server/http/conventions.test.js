@@ -16,6 +16,11 @@ async function postRaw(path, body) {
     return { httpStatus: response.status, ...(await response.json()) };
 }
 
+test('no device may keep an answer in its HTTP cache', async () => {
+    const { headers } = await person.send('GET', '/me');
+    assert.equal(headers.get('cache-control'), 'no-store');
+});
+
 test('a 400 names every field at fault', async () => {
     await assert.rejects(postActivity(person, { title: ' a ', capacity: 1 }), {
         status: 400,
