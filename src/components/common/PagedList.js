@@ -44,7 +44,7 @@ export function PagedList({
     if (list.isFetchingNextPage) {
         footer = (
             <ActivityIndicator
-                aria-label="Loading more"
+                accessibilityLabel="Loading more"
                 color={colors.brand}
                 style={styles.inset}
             />

@@ -22,7 +22,7 @@ export function SwitchRow({ icon, label, hint, value, onChange, disabled = false
             </Pressable>
             <View>
                 <Switch
-                    aria-label={label}
+                    accessibilityLabel={label}
                     value={value}
                     onValueChange={onChange}
                     disabled={disabled}

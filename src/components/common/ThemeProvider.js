@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { darkTheme, lightTheme } from '../../constants/theme';
 import { AppearanceContext } from '../../hooks/useAppearance';
@@ -19,6 +19,12 @@ export function ThemeProvider({ children }) {
             .catch(() => null)
             .then((saved) => setAppearance(saved ?? 'system'));
     }, []);
+
+    // The phone's own dialogs and pickers follow the choice too.
+    useEffect(() => {
+        if (!appearance || Platform.OS === 'web') return;
+        Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+    }, [appearance]);
 
     const choice = useMemo(
         () => ({

@@ -14,6 +14,8 @@ const never = () => false;
 const ROLES = `alert alertdialog article button checkbox group heading img link list listitem
     progressbar radio radiogroup searchbox status tab tablist`.split(/\s+/);
 
+const IGNORES_ARIA = /Switch|ActivityIndicator/;
+
 // Android casts each of these to its type, and throws on any other.
 const PROPS = [
     [/^role$/, oneOf(...ROLES)],
@@ -50,6 +52,7 @@ function breaches(rules, values, prefix = '') {
 export function nativeFaults({ type, props, children }) {
     const own = [
         ...(/^[a-z]/.test(type) ? ['is an HTML element'] : []),
+        ...(IGNORES_ARIA.test(type) && props['aria-label'] ? ['needs accessibilityLabel'] : []),
         ...breaches(PROPS, props),
         ...breaches(PROPS, props.accessibilityState, 'aria-'),
         ...breaches(PROPS, props.accessibilityValue, 'aria-value'),
