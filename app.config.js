@@ -1,6 +1,16 @@
+import configPlugins from 'expo/config-plugins.js';
+
 const APPLICATION_ID = 'app.turnout.mobile';
 const PINK = '#D81B60';
 const CALENDAR_REASON = 'Turnout adds the activities you choose to your calendar.';
+
+// expo-notifications asks Apple for remote push, and reminders are local.
+function withoutPushEntitlement(config) {
+    return configPlugins.withEntitlementsPlist(config, (entitlements) => {
+        delete entitlements.modResults['aps-environment'];
+        return entitlements;
+    });
+}
 
 export default {
     name: 'Turnout',
@@ -17,6 +27,13 @@ export default {
     ios: {
         bundleIdentifier: APPLICATION_ID,
         config: { usesNonExemptEncryption: false },
+        infoPlist: {
+            // Plain HTTP reaches only the local network, for a development server.
+            NSAppTransportSecurity: {
+                NSAllowsArbitraryLoads: false,
+                NSAllowsLocalNetworking: true,
+            },
+        },
     },
     android: {
         package: APPLICATION_ID,
@@ -37,6 +54,8 @@ export default {
     },
     web: { favicon: 'src/assets/favicon.png', themeColor: PINK },
     plugins: [
+        // First, because changes to native files are applied from the last plugin to the first.
+        withoutPushEntitlement,
         '@rnmapbox/maps',
         '@react-native-community/datetimepicker',
         'expo-font',
