@@ -37,6 +37,19 @@ const COLOUR_LITERALS = [
     'Literal[value=/^(white|black|red|green|blue|gray|grey|pink)$/]',
 ].map((selector) => ({ selector, message: 'Take colours from the theme in src/constants/.' }));
 
+// Node and Chromium have these, so no test would notice that they throw on a phone.
+const NOT_IN_HERMES = [
+    { property: 'toSorted' },
+    { property: 'groupBy' },
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((member) => ({ ...member, message: 'Hermes, the engine on phones, lacks it.' }));
+
+const WHOLE_LIBRARIES = ['date-fns', '@expo/vector-icons'].map((name) => ({
+    name,
+    message: 'Import by subpath, or the bundle carries the whole library.',
+}));
+
 const withoutBrowserGlobals = Object.fromEntries(
     Object.keys(globals.browser).map((name) => [name, 'off']),
 );
@@ -59,6 +72,13 @@ export default defineConfig([
         files: ['App.js', 'src/**'],
         ignores: ['src/constants/**'],
         rules: { 'no-restricted-syntax': ['error', ...COLOUR_LITERALS] },
+    },
+    {
+        files: ['App.js', 'src/**', 'rules/**'],
+        rules: {
+            'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+            'no-restricted-imports': ['error', ...WHOLE_LIBRARIES],
+        },
     },
     {
         files: ['rules/**', 'server/**'],

@@ -1,5 +1,9 @@
 import { addDays, latestUntilDate, weekdayOf } from '@turnout/rules/series.js';
-import { addDays as addLocalDays, addHours, isWeekend, setHours, startOfDay } from 'date-fns';
+import { addDays as addLocalDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { isWeekend } from 'date-fns/isWeekend';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { weekdayName } from '../constants/weekdays';
 import { toDayString } from './times';
 

@@ -1,5 +1,5 @@
 import { addDays, weeklyDates } from '@turnout/rules/series.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { weekdayName, WEEKDAYS } from '../constants/weekdays';
 import { formatDay } from './times';
 

@@ -1,5 +1,5 @@
 import { latestUntilDate } from '@turnout/rules/series.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';

@@ -1,5 +1,5 @@
 import { endOf } from '@turnout/rules/activities.js';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../hooks/useToday';
 import { formatClock, formatDayAndClock, formatDuration } from '../../utils/times';

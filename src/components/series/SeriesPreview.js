@@ -1,5 +1,5 @@
 import { untilDateProblem, weeklyDates } from '@turnout/rules/series.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { plural } from '../../utils/words';
 import { FieldFrame } from '../common/FieldFrame';
 import { DateStrip } from './DateStrip';
