@@ -1,12 +1,23 @@
+import { create } from 'qrcode';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { Path, Svg } from 'react-native-svg';
 import { radius, spacing } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
 const SIZE = 200;
 
+function drawCode(url) {
+    const { size, data } = create(url).modules;
+    const squares = Array.from(data, (dark, index) =>
+        dark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
+    );
+    return { viewBox: `0 0 ${size} ${size}`, path: squares.join('') };
+}
+
 export function QrCode({ url }) {
     const { colors } = useAppTheme();
+    const { viewBox, path } = useMemo(() => drawCode(url), [url]);
     return (
         <View
             accessible
@@ -14,12 +25,9 @@ export function QrCode({ url }) {
             aria-label="QR code of the link"
             style={[styles.paper, { backgroundColor: colors.codePaper }]}
         >
-            <QRCode
-                value={url}
-                size={SIZE}
-                color={colors.codeInk}
-                backgroundColor={colors.codePaper}
-            />
+            <Svg width={SIZE} height={SIZE} viewBox={viewBox}>
+                <Path d={path} fill={colors.codeInk} />
+            </Svg>
         </View>
     );
 }
