@@ -1,16 +1,31 @@
 import { sql } from '../database/sql.js';
 import { found } from '../http/errors.js';
-import { releaseUnsightedAround } from '../participation/release.js';
+import { releaseUnsighted } from '../participation/release.js';
+import { isUpcoming } from '../participation/seats.js';
 import { withdrawPerson } from './withdraw.js';
 
-/** Two of their friends may have been friends of friends through this person alone. */
+/** Two of a person's friends may have been friends of friends through that person alone. */
+async function releaseStrangers(tx, friendIds) {
+    // Locked whether or not anyone is in them yet, to wait for a join that is under way.
+    const hosted = await tx.many(sql`
+        select a.id from activities a
+        where a.host_id = any(${friendIds}) and a.visibility = 'friends_of_friends'
+            and ${isUpcoming(tx.now())}
+        order by a.id for no key update`);
+    await releaseUnsighted(
+        tx,
+        sql`p.activity_id = any(${hosted.map(({ id }) => id)})
+            and p.user_id in (select unnest(${friendIds}::uuid[])) is true`,
+    );
+}
+
 async function endFriendships(tx, userId) {
     await tx.run(sql`delete from friendships where ${userId} in (requester_id, addressee_id)`);
     await tx.run(sql`delete from friends where friend_id = ${userId}`);
     const friends = await tx.many(
         sql`delete from friends where user_id = ${userId} returning friend_id`,
     );
-    await releaseUnsightedAround(
+    await releaseStrangers(
         tx,
         friends.map(({ friendId }) => friendId),
     );
