@@ -6,6 +6,7 @@ import { AppearanceRow } from '../../components/people/AppearanceRow';
 import { EditProfileButton } from '../../components/people/EditProfileButton';
 import { ProfileCard } from '../../components/people/ProfileCard';
 import { SignOutRow } from '../../components/people/SignOutRow';
+import { PrivacyRows } from '../../components/safety/PrivacyRows';
 import { useIncomingRequestCount } from '../../hooks/people/usePeopleLists';
 import { useProfile, useRecord } from '../../hooks/people/useProfile';
 import { useMe } from '../../hooks/useMe';
@@ -55,6 +56,7 @@ export function ProfileScreen({ navigation }) {
             <SectionCard flush title="Privacy and safety">
                 <MenuRow icon="ban-outline" label="Blocked list" onPress={open('Blocked')} />
                 <MenuRow icon="eye-off-outline" label="Hidden items" onPress={open('Hidden')} />
+                <PrivacyRows />
             </SectionCard>
         </Screen>
     );
