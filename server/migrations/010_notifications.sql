@@ -4,7 +4,8 @@ create table notifications (
     seq bigint generated always as identity,
     id uuid not null default gen_random_uuid(),
     type text not null,
-    actor_id uuid references users on delete cascade,
+    -- The purge deletes by it. A foreign key would be checked once per member of a large group.
+    actor_id uuid,
     target_id uuid not null,
     activity_id uuid,
     group_id uuid,
@@ -16,4 +17,3 @@ create table notifications (
     primary key (user_id, seq)
 );
 create index notifications_unread on notifications (user_id, seq) where not read;
-create index on notifications (actor_id);
