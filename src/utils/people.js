@@ -1,4 +1,3 @@
-import { SPORTS } from '../constants/sports';
 import { formatTimeAgo } from './times';
 import { plural } from './words';
 
@@ -23,16 +22,6 @@ export function formatStanding({ memberSince, hostedCount, mutualFriendCount }) 
         formatMemberSince(memberSince),
         `${plural(hostedCount, 'activity', 'activities')} hosted`,
         formatMutualFriends(mutualFriendCount),
-    ]);
-}
-
-/** Why someone is suggested: "2 mutual friends · In common: Run, Padel · Nearby". */
-export function formatReasons({ mutualFriendCount, sharedSports }) {
-    const sports = sharedSports.map((sport) => SPORTS[sport].label).join(', ');
-    return joinFacts([
-        formatMutualFriends(mutualFriendCount),
-        sports && `In common: ${sports}`,
-        'Nearby',
     ]);
 }
 

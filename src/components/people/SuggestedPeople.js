@@ -1,8 +1,8 @@
 import { useSuggestedPeople } from '../../hooks/people/usePeopleLists';
-import { formatReasons } from '../../utils/people';
 import { PagedList } from '../common/PagedList';
 import { FriendButton } from './FriendButton';
 import { PersonCard } from './PersonCard';
+import { SuggestionReasons } from './SuggestionReasons';
 
 const EMPTY = {
     icon: 'compass-outline',
@@ -11,11 +11,9 @@ const EMPTY = {
 };
 
 const renderItem = ({ item }) => (
-    <PersonCard
-        person={item}
-        note={formatReasons(item)}
-        right={<FriendButton small person={item} />}
-    />
+    <PersonCard person={item} right={<FriendButton small person={item} />}>
+        <SuggestionReasons sharedSports={item.sharedSports} />
+    </PersonCard>
 );
 
 export function SuggestedPeople() {

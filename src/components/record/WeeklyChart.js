@@ -36,7 +36,6 @@ export function WeeklyChart({ weeks }) {
                     showValuesOnTopOfBars
                     showYAxisLabels={false}
                     showHorizontalGridLines={false}
-                    formatYLabel={(count) => (count > 0 ? String(count) : '')}
                     accessibilityLabel={`Activities per week. ${spoken}`}
                     theme={{
                         background: colors.card,
