@@ -12,7 +12,7 @@ export function ParticipationNotices({ activity }) {
     const phase = phaseOf(activity, now);
     const link = (label, screen, params) => ({
         label,
-        onPress: () => navigation.navigate(screen, { activityId, ...params }),
+        onPress: () => navigation.push(screen, { activityId, ...params }),
     });
 
     const notices = [

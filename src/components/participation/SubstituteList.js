@@ -32,7 +32,7 @@ export function SubstituteList({ activity }) {
                     {...describeRoom(activity)}
                     action={{
                         label: 'View',
-                        onPress: () => navigation.navigate('Activity', params, { pop: true }),
+                        onPress: () => navigation.navigate('Activity', params),
                     }}
                 />
             }

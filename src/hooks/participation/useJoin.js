@@ -4,7 +4,7 @@ import { joinActivity, joinWaitlist } from '../../services/participation';
 import { describeMyPlace } from '../../utils/participation';
 import { useConfirm } from '../useConfirm';
 import { useToast } from '../useToast';
-import { useSeatWrite } from './useSeatWrite';
+import { ownPlaceScope, useSeatWrite } from './useSeatWrite';
 
 /** Where the activity is full, resolves to it as it now is, with the length of its line. */
 async function joinUnlessFull(activityId, body) {
@@ -43,6 +43,7 @@ export function useJoin(activityId, { onSignedUp }) {
 
     const join = useSeatWrite({
         mutationFn: (body) => joinUnlessFull(activityId, body),
+        scope: ownPlaceScope(activityId),
         onSuccess: (activity) => (hasSignedUp(activity) ? announce : offerWaitlist)(activity),
     });
 

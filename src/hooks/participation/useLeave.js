@@ -1,7 +1,7 @@
 import { isFull } from '@turnout/rules/activities.js';
 import { leaveActivity } from '../../services/participation';
 import { useConfirm } from '../useConfirm';
-import { useSeatWrite } from './useSeatWrite';
+import { ownPlaceScope, useSeatWrite } from './useSeatWrite';
 
 /** What joining again would not bring back, if anything. */
 function costOfLeaving(activity) {
@@ -15,7 +15,10 @@ function costOfLeaving(activity) {
 /** Leaves at once where that is easy to undo, and otherwise asks first. */
 export function useLeave(activity) {
     const confirm = useConfirm();
-    const write = useSeatWrite({ mutationFn: () => leaveActivity(activity.id) });
+    const write = useSeatWrite({
+        mutationFn: () => leaveActivity(activity.id),
+        scope: ownPlaceScope(activity.id),
+    });
 
     async function leave() {
         const message = costOfLeaving(activity);

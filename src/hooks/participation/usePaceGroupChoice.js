@@ -1,12 +1,11 @@
 import { pickPaceGroup } from '../../services/participation';
-import { useSeatWrite } from './useSeatWrite';
+import { ownPlaceScope, useSeatWrite } from './useSeatWrite';
 
 /** The viewer's pace group, which shows a new choice before the server has answered. */
 export function usePaceGroupChoice(activity, { onPicked }) {
     const write = useSeatWrite({
         mutationFn: (paceGroupId) => pickPaceGroup(activity.id, paceGroupId),
-        // One at a time, so that the last tap wins.
-        scope: { id: `pace-group ${activity.id}` },
+        scope: ownPlaceScope(activity.id),
         onSuccess: onPicked,
     });
     return {

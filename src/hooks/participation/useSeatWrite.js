@@ -3,6 +3,9 @@ import { storeActivity } from '../../services/activityCache';
 import { queryKeys } from '../../services/queryKeys';
 import { useWrite } from '../useWrite';
 
+/** Makes the viewer's changes to their own place run one at a time, so that the last tap wins. */
+export const ownPlaceScope = (activityId) => ({ id: `place ${activityId}` });
+
 /** `useWrite` for a change to who is in an activity. Every screen that shows it follows. */
 export function useSeatWrite({ onSuccess, ...options }) {
     const queryClient = useQueryClient();
