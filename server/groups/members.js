@@ -23,7 +23,7 @@ const BY_SENIORITY = pagedBy([
 /** The owner, then moderators, then members. Those who manage them see past blocks. */
 export async function listMembers(db, viewer, groupId, query) {
     const group = await accessGroup(db, viewer, groupId);
-    if (!showsMembers(group)) throw forbidden('Only members can see who is in this group');
+    if (!showsMembers(group)) throw notFound();
 
     const rows = await db.many(sql`
         select ${personColumns('u')}, m.role, m.role_rank, m.status, m.joined_at

@@ -3,26 +3,22 @@ import { isModerator } from '@turnout/rules/groups.js';
 import { StyleSheet, View } from 'react-native';
 import { GROUP_ROLES, GROUP_TYPES } from '../../constants/groups';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { formatDistance } from '../../utils/distances';
 import { plural } from '../../utils/words';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FactPill } from '../common/FactPill';
 import { PillButton } from '../common/PillButton';
-import { PillRow } from '../common/PillRow';
 import { Tappable } from '../common/Tappable';
 import { GroupEmblem } from './GroupEmblem';
 import { GroupJoinButton } from './GroupJoinButton';
 import { NextActivityLine } from './NextActivityLine';
 
-/** A group in a list. Pressing it opens the group, and pressing its next activity opens that. */
+/** A group in a list. Pressing it opens the group. */
 export function GroupCard({ group }) {
     const navigation = useNavigation();
-    const { colors } = useAppTheme();
     const { id: groupId, nextActivity, distanceKm, requestCount } = group;
     const open = () => navigation.navigate('Group', { groupId });
-    const openNext = () => navigation.navigate('Activity', { activityId: nextActivity.id });
 
     return (
         <Card flush role="article" aria-label={group.name}>
@@ -44,23 +40,20 @@ export function GroupCard({ group }) {
                         ) : null}
                     </View>
                 </View>
-                <PillRow>
-                    <FactPill icon="people-outline" label={plural(group.memberCount, 'member')} />
-                    <FactPill {...GROUP_TYPES[group.type]} />
-                    {distanceKm !== undefined && (
-                        <FactPill icon="location-outline" label={formatDistance(distanceKm)} />
-                    )}
-                    {isModerator(group) && <FactPill tone="info" {...GROUP_ROLES[group.myRole]} />}
-                </PillRow>
+                {nextActivity && <NextActivityLine activity={nextActivity} />}
             </Tappable>
-            <View style={[styles.row, styles.footer, { borderColor: colors.border }]}>
-                <Tappable
-                    onPress={nextActivity ? openNext : open}
-                    style={[styles.fill, styles.next]}
-                >
-                    <NextActivityLine activity={nextActivity} />
+            <View style={[styles.row, styles.footer]}>
+                <Tappable onPress={open} style={[styles.fill, styles.facts]}>
+                    <AppText variant="label">{plural(group.memberCount, 'member')}</AppText>
+                    <AppText variant="caption" tone="quiet">
+                        {GROUP_TYPES[group.type].label}
+                        {distanceKm !== undefined && ` · ${formatDistance(distanceKm)} away`}
+                    </AppText>
                 </Tappable>
                 {!group.myRole && <GroupJoinButton group={group} />}
+                {isModerator(group) && requestCount === 0 && (
+                    <FactPill tone="info" style={styles.role} {...GROUP_ROLES[group.myRole]} />
+                )}
                 {requestCount > 0 && (
                     <PillButton
                         small
@@ -75,13 +68,10 @@ export function GroupCard({ group }) {
 }
 
 const styles = StyleSheet.create({
-    summary: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+    summary: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     fill: { flex: 1 },
-    footer: {
-        marginHorizontal: spacing.lg,
-        paddingVertical: spacing.sm,
-        borderTopWidth: StyleSheet.hairlineWidth,
-    },
-    next: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    footer: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
+    facts: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    role: { alignSelf: 'center' },
 });

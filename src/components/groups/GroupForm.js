@@ -1,4 +1,5 @@
 import { GROUP_LIMITS } from '@turnout/rules/groups.js';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { GROUP_TYPES } from '../../constants/groups';
 import { useGroupForm } from '../../hooks/groups/useGroupForm';
@@ -17,14 +18,21 @@ import { PinField } from '../map/PinField';
 export function GroupForm({ title, submitLabel, ...options }) {
     const { point } = useOrigin();
     const online = useOnline();
-    const { form, submit, isSaving } = useGroupForm(options);
+    const scroller = useRef(null);
+    const { form, save, isSaving } = useGroupForm(options);
     const { control } = form;
     const type = useWatch({ control, name: 'type' });
     const opensUp = type === 'open' && options.defaultValues.type === 'moderated';
 
+    // A text field shows its error by taking the focus, which the map cannot.
+    function revealArea({ name, description }) {
+        if (!name && !description) scroller.current.scrollToEnd();
+    }
+
     return (
         <Screen
             scroll
+            scrollProps={{ ref: scroller }}
             title={title}
             footer={
                 <PillButton
@@ -32,7 +40,7 @@ export function GroupForm({ title, submitLabel, ...options }) {
                     label={submitLabel}
                     loading={isSaving}
                     disabled={!online}
-                    onPress={submit}
+                    onPress={() => form.handleSubmit(save, revealArea)()}
                 />
             }
         >

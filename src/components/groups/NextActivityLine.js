@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { SPORTS } from '../../constants/sports';
-import { spacing } from '../../constants/theme';
+import { radius, spacing } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { formatDayAndClock } from '../../utils/times';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-/** What a group does next, or that nothing is planned. */
-export function NextActivityLine({ activity }) {
+/** What a group does next. */
+export function NextActivityLine({ activity: { sport, title, startAt } }) {
+    const { colors } = useAppTheme();
+    const { icon, color } = SPORTS[sport];
     return (
-        <View style={styles.line}>
-            <Icon
-                name={activity ? SPORTS[activity.sport].icon : 'calendar-outline'}
-                tone={activity ? 'brand' : 'quiet'}
-            />
+        <View style={[styles.line, { backgroundColor: colors.field }]}>
+            <View style={[styles.sport, { backgroundColor: color }]}>
+                <Icon name={icon} size={18} tone="onGradient" />
+            </View>
             <View style={styles.words}>
-                {activity && (
-                    <AppText variant="label" numberOfLines={1}>
-                        {activity.title}
-                    </AppText>
-                )}
-                <AppText variant={activity ? 'caption' : 'small'} tone="quiet">
-                    {activity ? formatDayAndClock(activity.startAt) : 'No activities to show'}
+                <AppText variant="label" numberOfLines={1}>
+                    Next: {title}
+                </AppText>
+                <AppText variant="caption" tone="quiet">
+                    {formatDayAndClock(startAt)}
                 </AppText>
             </View>
         </View>
@@ -28,6 +28,13 @@ export function NextActivityLine({ activity }) {
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    line: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        padding: spacing.sm,
+        borderRadius: radius.field,
+    },
+    sport: { padding: 7, borderRadius: radius.pill },
     words: { flex: 1 },
 });

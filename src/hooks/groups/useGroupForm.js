@@ -28,5 +28,5 @@ export function useGroupForm({ defaultValues, save, onSaved }) {
         },
         onSuccess: (group) => leave(() => onSaved(group)),
     });
-    return { form, submit: form.handleSubmit(write.run), isSaving: write.isPending };
+    return { form, save: write.run, isSaving: write.isPending };
 }
