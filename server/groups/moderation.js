@@ -1,7 +1,9 @@
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
+import { forbidden, found } from '../http/errors.js';
 import { personJson } from '../people/person.js';
 import { standingJson } from '../people/standing.js';
+import { resolveReports } from '../reports/resolve.js';
 import { accessGroup, requireModerator } from './access.js';
 import { joinRequests, reportedComments } from './queue.js';
 
@@ -39,4 +41,16 @@ export async function listQueue(db, viewer, groupId, query) {
         rows.map(({ details, ...item }) => ({ ...details, ...item })),
         query,
     );
+}
+
+/** Closes the reports on a comment under one of the group's activities, which hides or restores it. */
+export async function settleComment(tx, viewer, groupId, commentId, status) {
+    requireModerator(await accessGroup(tx, viewer, groupId));
+    const { authorId } = found(
+        await tx.one(sql`
+            select c.author_id from comments c join activities a on a.id = c.activity_id
+            where c.id = ${commentId} and a.group_id = ${groupId}`),
+    );
+    if (authorId === viewer.id) throw forbidden('Someone else has to judge your own comment');
+    await resolveReports(tx, { targetType: 'comment', targetId: commentId }, status);
 }

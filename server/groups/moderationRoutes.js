@@ -1,7 +1,12 @@
 import { queueItem, queueQuery } from '@turnout/rules/groups.js';
 import { pageOf } from '@turnout/rules/paging.js';
-import { idParams } from '../http/schemas.js';
-import { listQueue } from './moderation.js';
+import { idParams, noContent } from '../http/schemas.js';
+import { listQueue, settleComment } from './moderation.js';
+
+const VERDICTS = {
+    remove: { status: 'actioned', summary: 'Remove a reported comment' },
+    keep: { status: 'dismissed', summary: 'Keep a reported comment' },
+};
 
 export default async function moderationRoutes(app) {
     app.get(
@@ -16,4 +21,18 @@ export default async function moderationRoutes(app) {
         },
         ({ viewer, params, query }) => listQueue(app.db, viewer, params.id, query),
     );
+
+    for (const [verdict, { status, summary }] of Object.entries(VERDICTS)) {
+        app.post(
+            `/groups/:id/moderation/comments/:commentId/${verdict}`,
+            { schema: { summary, params: idParams('id', 'commentId'), response: noContent } },
+            async (request, reply) => {
+                const { id, commentId } = request.params;
+                await request.write((tx) =>
+                    settleComment(tx, request.viewer, id, commentId, status),
+                );
+                return reply.status(204).send();
+            },
+        );
+    }
 }

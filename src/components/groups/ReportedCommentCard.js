@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { REPORT_REASONS } from '../../constants/reports';
 import { radius, spacing } from '../../constants/theme';
 import { useGroupWrite } from '../../hooks/groups/useGroupWrite';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -42,6 +43,9 @@ export function ReportedCommentCard({ groupId, item: comment }) {
                     icon="flag-outline"
                     label={plural(comment.reportCount, 'report')}
                 />
+                {comment.reasons.map((reason) => (
+                    <FactPill key={reason} {...REPORT_REASONS[reason]} />
+                ))}
                 {hidden && <FactPill icon="eye-off-outline" label="Hidden for now" />}
             </PillRow>
             <VerdictPills
