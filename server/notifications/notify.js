@@ -30,15 +30,15 @@ export async function notify(
         insert into notifications (
             user_id, type, actor_id, target_id, activity_id, group_id, known_title, known_start_at,
             created_at)
-        select recipient.id, ${type}, case when not actor.shunned then ${actorId}::uuid end,
+        select recipient.id, ${type}, case when not recipient.shuns_actor then ${actorId}::uuid end,
             ${targetId}, ${activityId}, ${groupId}, ${known?.title}, ${known?.startAt}, ${createdAt}
-        from users recipient
-        cross join lateral (select ${shuns(RECIPIENT, actorId)} as shunned offset 0) actor
-        where recipient.id = any(${recipients})
-            and recipient.listed
-            and recipient.id is distinct from ${actorId}
-            and ${type} <> all(recipient.muted_notifications)
-            and (${changesPlans(type)} or not actor.shunned)
+        from (
+            select id, ${shuns(sql`users.id`, actorId)} as shuns_actor from users
+            where id = any(${recipients}) and listed and id is distinct from ${actorId}
+                and ${type} <> all(muted_notifications)
+            offset 0
+        ) recipient
+        where (${changesPlans(type)} or not recipient.shuns_actor)
             and ${activityId && !known ? mayHearOf(RECIPIENT, activityId, type) : sql`true`}
         returning user_id, id`;
     // As one value: thousands of rows would cost the driver several times the memory.
