@@ -10,7 +10,7 @@ import { notFound } from './http/errors.js';
 import { describeApi } from './http/openApi.js';
 import { limitRates } from './http/rateLimits.js';
 import { serializeWrites } from './http/writes.js';
-import { registerSubjects } from './subjects.js';
+import { JOBS, ROUTES } from './subjects.js';
 
 const MAX_JSON_BYTES = 64 * 1024;
 
@@ -71,7 +71,6 @@ export async function buildApp({
     limitRates(app);
     serializeWrites(app);
 
-    for (const plugin of plugins) await app.register(plugin);
-    await registerSubjects(app);
+    for (const plugin of [...plugins, ...ROUTES, ...JOBS]) await app.register(plugin);
     return app;
 }

@@ -1,7 +1,7 @@
 import { account, profileChanges } from '@turnout/rules/people.js';
 import { readAccount, updateProfile } from './profile.js';
 
-export default async function accountRoutes(app) {
+export async function accountRoutes(app) {
     app.get(
         '/me',
         {

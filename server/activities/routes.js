@@ -16,7 +16,7 @@ import { createActivity } from './create.js';
 import { readActivity } from './detail.js';
 import { editActivity } from './edit.js';
 
-export default async function activityRoutes(app) {
+export async function activityRoutes(app) {
     app.post(
         '/activities',
         {

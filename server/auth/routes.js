@@ -3,7 +3,7 @@ import { noContent } from '../http/schemas.js';
 import { verifyIdToken } from './google.js';
 import { closeSession, openSession } from './sessions.js';
 
-export default async function authRoutes(app) {
+export async function authRoutes(app) {
     app.post(
         '/auth/google',
         {

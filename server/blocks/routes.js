@@ -4,7 +4,7 @@ import { person } from '@turnout/rules/people.js';
 import { idParams, noContent } from '../http/schemas.js';
 import { blockPerson, listBlocked, unblockPerson } from './blocks.js';
 
-export default async function blockRoutes(app) {
+export async function blockRoutes(app) {
     app.get(
         '/blocks',
         {

@@ -10,7 +10,7 @@ const response = {
     200: { description: 'iCalendar', content: { 'text/calendar': { schema: z.string() } } },
 };
 
-export default async function calendarRoutes(app) {
+export async function calendarRoutes(app) {
     const activityUrl = ({ id }) => screenUrl(app, `activities/${id}`);
 
     manageAddress(app, '/me/calendar', {

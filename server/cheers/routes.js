@@ -10,7 +10,7 @@ import { thenDone } from '../activities/changes.js';
 import { idParams, noContent } from '../http/schemas.js';
 import { countCheers, giveCheer, listCheers, withdrawCheer } from './cheers.js';
 
-export default async function cheerRoutes(app) {
+export async function cheerRoutes(app) {
     app.get(
         '/activities/:id/cheers',
         {

@@ -4,7 +4,7 @@ import { idParams, noContent } from '../http/schemas.js';
 import { postComment, removeComment } from './comments.js';
 import { readOwnComment, readThread } from './thread.js';
 
-export default async function commentRoutes(app) {
+export async function commentRoutes(app) {
     app.get(
         '/activities/:id/comments',
         {

@@ -5,7 +5,7 @@ import { listFeed } from './feed.js';
 import { listPins } from './pins.js';
 import { listPlans } from './plans.js';
 
-export default async function feedRoutes(app) {
+export async function feedRoutes(app) {
     app.get(
         '/activities',
         {

@@ -18,7 +18,7 @@ import {
 } from './friendships.js';
 import { listRequests, readFriendship } from './requestList.js';
 
-export default async function friendRoutes(app) {
+export async function friendRoutes(app) {
     const answerWith = (answer) => async (request, reply) => {
         const { viewer, params } = request;
         const { requesterId } = await accessRequest(app.db, viewer, params.id);

@@ -6,7 +6,7 @@ import { idParams, noContent } from '../http/schemas.js';
 import { listGroupActivities } from './activities.js';
 import { shareActivity, unshareActivity } from './shares.js';
 
-export default async function groupActivityRoutes(app) {
+export async function groupActivityRoutes(app) {
     app.get(
         '/groups/:id/activities',
         {

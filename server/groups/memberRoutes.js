@@ -14,7 +14,7 @@ const onMember = (change) => async (request, reply) => {
     return reply.status(204).send();
 };
 
-export default async function memberRoutes(app) {
+export async function memberRoutes(app) {
     const schema = { params: idParams('id', 'userId'), response: noContent };
 
     app.get(

@@ -8,7 +8,7 @@ const VERDICTS = {
     keep: { status: 'dismissed', summary: 'Keep a reported comment' },
 };
 
-export default async function moderationRoutes(app) {
+export async function moderationRoutes(app) {
     app.get(
         '/groups/:id/moderation',
         {

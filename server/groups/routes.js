@@ -25,7 +25,7 @@ const thenGroup = (change) => (request) => {
     });
 };
 
-export default async function groupRoutes(app) {
+export async function groupRoutes(app) {
     const one = { params: idParams('id'), response: { 200: groupDetail } };
 
     app.get(

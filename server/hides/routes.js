@@ -3,7 +3,7 @@ import { pageOf, pageQuery } from '@turnout/rules/paging.js';
 import { noContent } from '../http/schemas.js';
 import { hide, listHidden, unhide } from './hides.js';
 
-export default async function hideRoutes(app) {
+export async function hideRoutes(app) {
     app.get(
         '/hides',
         {

@@ -1,6 +1,6 @@
 import { sql } from '../database/sql.js';
 
-export default async function requestJobs(app) {
+export async function requestJobs(app) {
     app.schedule('forget_old_requests', '7 * * * *', async (db) => {
         await db.run(sql`delete from rate_limits where expire < ${db.now().getTime()}`);
         await db.run(sql`

@@ -1,7 +1,7 @@
 import { sql } from '../database/sql.js';
 import { noContent } from './schemas.js';
 
-export default async function serviceRoutes(app) {
+export async function serviceRoutes(app) {
     app.get(
         '/health',
         {

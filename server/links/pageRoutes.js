@@ -23,7 +23,7 @@ async function findPage(db, token) {
     return groupPage(found(await findPublicGroup(db, target.groupId)));
 }
 
-export default async function linkPageRoutes(app) {
+export async function linkPageRoutes(app) {
     await servePages(app);
     app.addHook('preHandler', async ({ params }, reply) => {
         if (!linkToken.safeParse(params.token).success) return sendDeadLink(reply);

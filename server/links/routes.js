@@ -10,7 +10,7 @@ import { tokensIn } from './tokens.js';
 
 const previewImage = await readFile(new URL('preview.png', import.meta.url));
 
-export default async function linkRoutes(app) {
+export async function linkRoutes(app) {
     const page = { params: idParams('id'), urlOf: (token) => pageUrl(app, token) };
 
     manageAddress(app, '/activities/:id/link', {

@@ -9,7 +9,7 @@ import { noContent } from '../http/schemas.js';
 import { listNotifications, markRead } from './inbox.js';
 import { changeNotificationSettings, readNotificationSettings } from './settings.js';
 
-export default async function notificationRoutes(app) {
+export async function notificationRoutes(app) {
     app.get(
         '/notifications',
         {

@@ -17,7 +17,7 @@ function linkTo(contact) {
     return z.httpUrl().safeParse(contact).data;
 }
 
-export default async function pageRoutes(app) {
+export async function pageRoutes(app) {
     await servePages(app);
     const { contact } = app.settings;
     const facts = {

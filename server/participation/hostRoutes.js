@@ -14,7 +14,7 @@ import { finishRollCall, markAttendance } from './rollCall.js';
 const onPerson = (change, summary) =>
     thenDone(change, { summary, params: idParams('id', 'userId') });
 
-export default async function hostRoutes(app) {
+export async function hostRoutes(app) {
     app.delete(
         '/activities/:id/participants/:userId',
         onPerson(removeParticipant, 'Remove someone'),

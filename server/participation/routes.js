@@ -15,7 +15,7 @@ import { listInvitees } from './invitees.js';
 import { joinActivity, joinWaitlist, leaveActivity, switchPaceGroup } from './joining.js';
 import { listParticipants } from './participants.js';
 
-export default async function participationRoutes(app) {
+export async function participationRoutes(app) {
     app.post(
         '/activities/:id/join',
         thenActivity(joinActivity, { summary: 'Join, or ask to', body: joinRequest }),

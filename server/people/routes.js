@@ -12,7 +12,7 @@ import { listHosted, readProfile } from './profile.js';
 import { searchPeople } from './search.js';
 import { suggestPeople } from './suggestions.js';
 
-export default async function peopleRoutes(app) {
+export async function peopleRoutes(app) {
     app.get(
         '/users',
         {

@@ -1,5 +1,5 @@
 import { removeAbandonedUploads } from './removal.js';
 
-export default async function photoJobs(app) {
+export async function photoJobs(app) {
     app.schedule('remove_abandoned_uploads', '23 * * * *', removeAbandonedUploads);
 }

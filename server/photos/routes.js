@@ -4,7 +4,7 @@ import { acceptFiles, fileUpload, receiveFile } from '../http/uploads.js';
 import { encodePhoto } from './encode.js';
 import { readPhoto, savePhoto } from './photos.js';
 
-export default async function photoRoutes(app) {
+export async function photoRoutes(app) {
     await acceptFiles(app);
 
     app.post(

@@ -17,7 +17,7 @@ const personalData = z.object({
     notifications: z.array(notification),
 });
 
-export default async function privacyRoutes(app) {
+export async function privacyRoutes(app) {
     app.delete(
         '/me',
         {

@@ -9,7 +9,7 @@ const MAX_FRAME_BYTES = 1024;
 const CLOSE_TIMEOUT_MS = 2000;
 const HANDSHAKE_TIMEOUT_MS = 6000;
 
-export default async function realtimeRoutes(app) {
+export async function realtimeRoutes(app) {
     const { databaseUrl, heartbeatMs = HEARTBEAT_MS } = app.settings;
     const hub = createHub();
     const closeEnded = async (sessions) =>

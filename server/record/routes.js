@@ -1,7 +1,7 @@
 import { record, recordQuery } from '@turnout/rules/record.js';
 import { readRecord } from './record.js';
 
-export default async function recordRoutes(app) {
+export async function recordRoutes(app) {
     app.get(
         '/me/record',
         {

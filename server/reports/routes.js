@@ -1,7 +1,7 @@
 import { report, reportInput } from '@turnout/rules/reports.js';
 import { fileReport } from './file.js';
 
-export default async function reportRoutes(app) {
+export async function reportRoutes(app) {
     app.post(
         '/reports',
         {

@@ -1,5 +1,5 @@
 import { noticeEndingSeries } from './ending.js';
 
-export default async function seriesJobs(app) {
+export async function seriesJobs(app) {
     app.schedule('notice_ending_series', '40 * * * *', noticeEndingSeries);
 }

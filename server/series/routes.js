@@ -5,7 +5,7 @@ import { idParams } from '../http/schemas.js';
 import { listSeriesDates } from './dates.js';
 import { extendSeries } from './extend.js';
 
-export default async function seriesRoutes(app) {
+export async function seriesRoutes(app) {
     app.get(
         '/series/:id/activities',
         {

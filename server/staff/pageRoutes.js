@@ -31,7 +31,7 @@ function sendSignIn(reply, problem) {
     return sendPage(reply, 'staff/views/signIn', { title: 'Staff review', problem });
 }
 
-export default async function staffPageRoutes(app) {
+export async function staffPageRoutes(app) {
     if (!app.settings.adminToken) return;
     const home = `${basePath(app)}/admin`;
     await servePages(app);

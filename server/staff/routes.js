@@ -10,7 +10,7 @@ import { liftSuspension, listSuspensions } from './suspensions.js';
 
 const config = { access: 'staff' };
 
-export default async function staffRoutes(app) {
+export async function staffRoutes(app) {
     app.get(
         '/admin/reports',
         {

@@ -17,7 +17,7 @@ const querystring = z.object({ scope });
 const receiveTrack = async (request) =>
     trackFromFile(await receiveFile(request, { noun: 'GPX file', ...TRACK_LIMITS }));
 
-export default async function trackRoutes(app) {
+export async function trackRoutes(app) {
     await acceptFiles(app);
 
     app.post(

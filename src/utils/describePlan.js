@@ -1,6 +1,6 @@
 import { endOf } from '@turnout/rules/activities.js';
 import { SPORTS } from '../constants/sports';
-import { webMapUrl } from './openInMaps';
+import { coordinates } from './openInMaps';
 import { formatMoment } from './times';
 
 /** An activity as a message for someone who is not on Turnout. */
@@ -10,7 +10,7 @@ export function describePlan(activity) {
         `My plan: ${title} (${otherLabel ?? SPORTS[sport].label})`,
         host && `Host: ${host.displayName} (@${host.handle} on Turnout)`,
         `Where: ${approximate ? 'Within about 1 km of this point' : placeLabel}`,
-        webMapUrl(activity),
+        `Coordinates: ${coordinates(activity)}`,
         `Starts: ${formatMoment(startAt)}`,
         `Expected finish: ${formatMoment(endOf(activity))}`,
     ]

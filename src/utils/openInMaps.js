@@ -1,17 +1,11 @@
 import { Linking, Platform } from 'react-native';
 
-const coordinates = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
-
-/** An address that shows a point on any device. */
-export function webMapUrl(point) {
-    return `https://www.google.com/maps/search/?api=1&query=${coordinates(point)}`;
-}
+export const coordinates = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 
 function placeUrl(point, label) {
     const at = coordinates(point);
     const name = encodeURIComponent(label || 'Meeting point');
-    if (Platform.OS === 'ios') return `https://maps.apple.com/?ll=${at}&q=${name}`;
-    if (Platform.OS === 'web') return webMapUrl(point);
+    if (Platform.OS !== 'android') return `https://maps.apple.com/?ll=${at}&q=${name}`;
     // A geo address ends its label at a bracket, which encodeURIComponent leaves alone.
     return `geo:${at}?q=${at}(${name.replaceAll('(', '%28').replaceAll(')', '%29')})`;
 }
