@@ -56,12 +56,15 @@ export async function listInvitees(db, viewer, activityId, { q, ...page }) {
     requireInviter(activity);
     const rows = await db.many(sql`
         select ${personColumns('u')}, ${knownStatus(viewer, activity)} as status
-        from friends f
-        join users u on u.id = f.friend_id
+        from (
+            select u.id, u.handle, u.display_name, u.photo_id
+            from friends f join users u on u.id = f.friend_id, activities a
+            where f.user_id = ${viewer.id} and a.id = ${activityId} and ${mayBeInvited(viewer)}
+                and ${nameMatches(q)} and ${BY_NAME.after(page)}
+            ${BY_NAME.take(page)}
+        ) u
         join activities a on a.id = ${activityId}
         left join participations p on p.activity_id = a.id and p.user_id = u.id
-        where f.user_id = ${viewer.id} and ${mayBeInvited(viewer)} and ${nameMatches(q)}
-            and ${BY_NAME.after(page)}
         ${BY_NAME.take(page)}`);
     return BY_NAME.toPage(rows, page);
 }
