@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ThemeProvider } from './src/components/common/ThemeProvider';
+import { AppearanceProvider } from './src/components/common/AppearanceProvider';
 import { ToastProvider } from './src/components/common/ToastProvider';
 import { SessionProvider } from './src/hooks/session/SessionProvider';
 import { PartsContext } from './src/hooks/useParts';
@@ -20,13 +20,13 @@ export function App({ apiUrl, parts }) {
         <GestureHandlerRootView>
             <PartsContext value={parts}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                    <ThemeProvider>
+                    <AppearanceProvider>
                         <ToastProvider>
                             <SessionProvider apiUrl={apiUrl}>
                                 <RootNavigator />
                             </SessionProvider>
                         </ToastProvider>
-                    </ThemeProvider>
+                    </AppearanceProvider>
                 </SafeAreaProvider>
             </PartsContext>
         </GestureHandlerRootView>

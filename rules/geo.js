@@ -14,14 +14,14 @@ export const latitude = degrees('Latitude', 90);
 export const longitude = degrees('Longitude', 180);
 export const point = z.object({ lat: latitude, lng: longitude }, 'Pick a place on the map');
 
-export const toRadians = (angle) => (angle * Math.PI) / 180;
+export const radiansOf = (angle) => (angle * Math.PI) / 180;
 
 export function haversineKm(from, to) {
     const halfChordSquared =
-        Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-        Math.cos(toRadians(from.lat)) *
-            Math.cos(toRadians(to.lat)) *
-            Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+        Math.sin(radiansOf(to.lat - from.lat) / 2) ** 2 +
+        Math.cos(radiansOf(from.lat)) *
+            Math.cos(radiansOf(to.lat)) *
+            Math.sin(radiansOf(to.lng - from.lng) / 2) ** 2;
     return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(halfChordSquared)));
 }
 

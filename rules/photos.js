@@ -5,7 +5,7 @@ import { queryValue } from './values.js';
 export const PHOTO_LIMITS = { longSide: 1600, bytes: 1_000_000 };
 
 /** What the server takes. */
-export const UPLOAD_LIMITS = { megabytes: 10, megapixels: 50, longSide: 50_000 };
+export const PHOTO_UPLOAD_LIMITS = { megabytes: 10, megapixels: 50, longSide: 50_000 };
 
 /** JPEG qualities, tried in turn until a photo is small enough. Pure noise fits at the last. */
 export const PHOTO_QUALITIES = [82, 65, 45, 20];

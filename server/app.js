@@ -5,7 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { guardRoutes } from './auth/access.js';
 import { connectDatabase } from './database/connect.js';
 import { acceptEmptyBodies } from './http/bodies.js';
-import { handleError } from './http/errorHandler.js';
+import { replyWithError } from './http/errorHandler.js';
 import { notFound } from './http/errors.js';
 import { describeApi } from './http/openApi.js';
 import { limitRates } from './http/rateLimits.js';
@@ -30,7 +30,7 @@ export async function buildApp({
         trustProxy: settings.trustProxy ?? false,
         // A request that arrives during the drain is served, not given a 503 of another shape.
         return503OnClosing: false,
-        frameworkErrors: handleError,
+        frameworkErrors: replyWithError,
     });
 
     app.decorate('settings', { ...settings, now });
@@ -49,8 +49,8 @@ export async function buildApp({
 
     app.setValidatorCompiler(validatorCompiler);
     app.setSerializerCompiler(serializerCompiler);
-    app.setErrorHandler(handleError);
-    app.setNotFoundHandler((request, reply) => handleError(notFound(), request, reply));
+    app.setErrorHandler(replyWithError);
+    app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
 
     await app.register(helmet);
     // Otherwise a phone's HTTP stack keeps every answer on disk, where signing out cannot reach it.

@@ -1,7 +1,7 @@
 import { createRef, useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ThemeProvider } from '../../src/components/common/ThemeProvider';
+import { AppearanceProvider } from '../../src/components/common/AppearanceProvider';
 import { client } from '../../src/services/client';
 import { AccountChooser } from './AccountChooser';
 
@@ -32,9 +32,9 @@ export function ChooserHost() {
     if (!request) return null;
     return (
         <SafeAreaProvider style={StyleSheet.absoluteFill}>
-            <ThemeProvider>
+            <AppearanceProvider>
                 <AccountChooser accounts={request.accounts} onAnswer={answer} />
-            </ThemeProvider>
+            </AppearanceProvider>
         </SafeAreaProvider>
     );
 }

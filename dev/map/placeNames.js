@@ -1,4 +1,4 @@
-import { toRadians } from '@turnout/rules/geo.js';
+import { radiansOf } from '@turnout/rules/geo.js';
 import { NAME_STYLES, showsAt } from './cartography';
 import { toScreen } from './projection';
 
@@ -9,7 +9,7 @@ const REPEAT_DISTANCE = 240;
 function measure(name, frame) {
     const { size, room } = NAME_STYLES[name.kind];
     const length = name.text.length * size * LETTER_WIDTH;
-    const turn = toRadians(name.angle ?? 0);
+    const turn = radiansOf(name.angle ?? 0);
     const [along, across] = [Math.abs(Math.cos(turn)), Math.abs(Math.sin(turn))];
     return {
         ...name,

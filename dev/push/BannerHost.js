@@ -2,7 +2,7 @@ import { createRef, useEffect, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Card } from '../../src/components/common/Card';
-import { ThemeProvider } from '../../src/components/common/ThemeProvider';
+import { AppearanceProvider } from '../../src/components/common/AppearanceProvider';
 import { NotificationRow } from '../../src/components/notifications/NotificationRow';
 import { spacing } from '../../src/constants/theme';
 
@@ -30,11 +30,11 @@ export function BannerHost() {
     if (!banner) return null;
     return (
         <View role="alert" style={styles.frame}>
-            <ThemeProvider>
+            <AppearanceProvider>
                 <Card flush>
                     <NotificationRow notification={banner.notification} onOpen={open} />
                 </Card>
-            </ThemeProvider>
+            </AppearanceProvider>
         </View>
     );
 }

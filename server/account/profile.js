@@ -11,7 +11,7 @@ export function readAccount(db, viewer) {
         from users u where u.id = ${viewer.id}`);
 }
 
-export async function updateProfile(
+export async function changeProfile(
     tx,
     viewer,
     { acceptsRules, homeLat, homeLng, photoUrl, ...changes },

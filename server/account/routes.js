@@ -1,5 +1,5 @@
 import { account, profileChanges } from '@turnout/rules/people.js';
-import { readAccount, updateProfile } from './profile.js';
+import { readAccount, changeProfile } from './profile.js';
 
 export async function accountRoutes(app) {
     app.get(
@@ -21,6 +21,6 @@ export async function accountRoutes(app) {
                 response: { 200: account },
             },
         },
-        (request) => request.write((tx) => updateProfile(tx, request.viewer, request.body)),
+        (request) => request.write((tx) => changeProfile(tx, request.viewer, request.body)),
     );
 }

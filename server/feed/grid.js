@@ -1,5 +1,5 @@
 // The grid that the `cell` column of activities is computed on.
-import { EARTH_RADIUS_KM, toRadians } from '@turnout/rules/geo.js';
+import { EARTH_RADIUS_KM, radiansOf } from '@turnout/rules/geo.js';
 
 const CELLS_PER_DEGREE = 4;
 const COLUMNS = 360 * CELLS_PER_DEGREE;
@@ -11,7 +11,7 @@ const toDegrees = (radians) => (radians * 180) / Math.PI;
 /** How many degrees of latitude and longitude a circle reaches from its centre. */
 export function reachOf(centre, radiusKm) {
     const angle = radiusKm / EARTH_RADIUS_KM;
-    const sine = Math.sin(angle) / Math.cos(toRadians(centre.lat));
+    const sine = Math.sin(angle) / Math.cos(radiansOf(centre.lat));
     // A circle that holds a pole touches every longitude.
     return { lat: toDegrees(angle), lng: sine >= 1 ? 180 : toDegrees(Math.asin(sine)) };
 }

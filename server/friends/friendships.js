@@ -17,7 +17,7 @@ export async function requestFriendship(tx, viewer, userId) {
     const theirs = await tx.one(sql`
         select id from friendships f where ${sentBy(userId, viewer.id)} and not withdrawn`);
     if (theirs) {
-        await acceptRequest(tx, viewer, theirs.id);
+        await acceptFriendship(tx, viewer, theirs.id);
         return theirs.id;
     }
 
@@ -50,7 +50,7 @@ export async function accessRequest(db, viewer, requestId) {
     return request;
 }
 
-export async function acceptRequest(tx, viewer, requestId) {
+export async function acceptFriendship(tx, viewer, requestId) {
     const { requesterId, status } = await accessRequest(tx, viewer, requestId);
     if (status === 'accepted') return;
 

@@ -10,7 +10,7 @@ import { person } from '@turnout/rules/people.js';
 import { idParams, noContent } from '../http/schemas.js';
 import { listFriends } from './friendList.js';
 import {
-    acceptRequest,
+    acceptFriendship,
     accessRequest,
     declineRequest,
     removeFriend,
@@ -92,7 +92,7 @@ export async function friendRoutes(app) {
     app.post(
         '/friends/requests/:id/accept',
         { schema: { ...answerSchema, summary: 'Accept a friend request' } },
-        answerWith(acceptRequest),
+        answerWith(acceptFriendship),
     );
     app.post(
         '/friends/requests/:id/decline',

@@ -22,7 +22,7 @@ export function toApiError(error) {
 }
 
 /** Gives every failure the one error shape. */
-export function handleError(error, request, reply) {
+export function replyWithError(error, request, reply) {
     const { status, code, message, fields, headers } = toApiError(error);
     // Only the stack: a database error's other properties quote the row.
     if (status >= 500)

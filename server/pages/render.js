@@ -3,7 +3,7 @@ import path from 'node:path';
 import view from '@fastify/view';
 import { Eta } from 'eta';
 import { sha256 } from '../auth/secrets.js';
-import { handleError, toApiError } from '../http/errorHandler.js';
+import { replyWithError, toApiError } from '../http/errorHandler.js';
 
 const styles = await readFile(path.join(import.meta.dirname, 'styles.css'), 'utf8');
 
@@ -22,7 +22,7 @@ const securityPolicy = (publicUrl) => ({
 
 function sendErrorPage(error, request, reply) {
     const { status, message, headers } = toApiError(error);
-    if (status === 500) return handleError(error, request, reply);
+    if (status === 500) return replyWithError(error, request, reply);
     return sendPage(reply.status(status).headers(headers), 'pages/views/error', {
         title: status === 404 ? 'Nothing here' : 'That did not work',
         message,

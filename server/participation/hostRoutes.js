@@ -8,17 +8,14 @@ import { idParams } from '../http/schemas.js';
 import { approveRequest, declineRequest } from './approval.js';
 import { holdSeat, releaseHeldSeat } from './heldSeats.js';
 import { listSubstitutes } from './invitees.js';
-import { appointCohost, dismissCohost, removeParticipant } from './managing.js';
+import { appointCohost, dismissCohost, dropParticipant } from './managing.js';
 import { finishRollCall, markAttendance } from './rollCall.js';
 
 const onPerson = (change, summary) =>
     thenDone(change, { summary, params: idParams('id', 'userId') });
 
 export async function hostRoutes(app) {
-    app.delete(
-        '/activities/:id/participants/:userId',
-        onPerson(removeParticipant, 'Remove someone'),
-    );
+    app.delete('/activities/:id/participants/:userId', onPerson(dropParticipant, 'Remove someone'));
     app.post(
         '/activities/:id/participants/:userId/approve',
         onPerson(approveRequest, 'Approve a request to join'),

@@ -33,7 +33,7 @@ export async function placeOf(tx, viewer, activity, userId) {
     );
 }
 
-export async function removeParticipant(tx, viewer, activityId, { userId }) {
+export async function dropParticipant(tx, viewer, activityId, { userId }) {
     const activity = await lockToManage(tx, viewer, activityId);
     if (userId === activity.hostId) throw conflict('host', 'The host cannot be removed');
     if (userId === viewer.id) throw forbidden('Leave the activity instead');

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { PHOTO_LIMITS, PHOTO_QUALITIES, UPLOAD_LIMITS } from '@turnout/rules/photos.js';
+import { PHOTO_LIMITS, PHOTO_QUALITIES, PHOTO_UPLOAD_LIMITS } from '@turnout/rules/photos.js';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { invalid, tooLarge, unavailable } from '../http/errors.js';
@@ -26,13 +26,13 @@ async function decode(bytes) {
     // Many cameras write files that decode whole, but with a warning.
     const source = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
     const { width, height } = await source.metadata().catch(refuseDamaged);
-    if (width * height > UPLOAD_LIMITS.megapixels * 1e6) {
+    if (width * height > PHOTO_UPLOAD_LIMITS.megapixels * 1e6) {
         throw tooLarge(
-            `This photo is over ${UPLOAD_LIMITS.megapixels} megapixels. Choose a smaller one.`,
+            `This photo is over ${PHOTO_UPLOAD_LIMITS.megapixels} megapixels. Choose a smaller one.`,
         );
     }
     // Memory grows with the width, however few the rows.
-    if (Math.max(width, height) > UPLOAD_LIMITS.longSide) {
+    if (Math.max(width, height) > PHOTO_UPLOAD_LIMITS.longSide) {
         throw tooLarge('This photo is too long and narrow. Crop it, or choose another.');
     }
     const { data, info } = await source

@@ -1,4 +1,4 @@
-import { photoQuery, upload, UPLOAD_LIMITS } from '@turnout/rules/photos.js';
+import { photoQuery, upload, PHOTO_UPLOAD_LIMITS } from '@turnout/rules/photos.js';
 import { idParams } from '../http/schemas.js';
 import { acceptFiles, fileUpload, receiveFile } from '../http/uploads.js';
 import { encodePhoto } from './encode.js';
@@ -24,7 +24,7 @@ export async function photoRoutes(app) {
             },
         },
         async (request, reply) => {
-            const path = await receiveFile(request, { noun: 'photo', ...UPLOAD_LIMITS });
+            const path = await receiveFile(request, { noun: 'photo', ...PHOTO_UPLOAD_LIMITS });
             const photo = await encodePhoto(path);
             const saved = await request.write((tx) => savePhoto(tx, request.viewer, photo));
             return reply.status(201).send(saved);

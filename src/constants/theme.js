@@ -131,5 +131,5 @@ function buildTheme(paperTheme, navigationTheme, colors) {
     };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, DefaultTheme, lightColors);
-export const darkTheme = buildTheme(MD3DarkTheme, DarkTheme, darkColors);
+export const LIGHT_LOOK = buildTheme(MD3LightTheme, DefaultTheme, lightColors);
+export const DARK_LOOK = buildTheme(MD3DarkTheme, DarkTheme, darkColors);

@@ -4,7 +4,7 @@ import { FeedFiltersProvider } from '../components/feed/FeedFiltersProvider';
 import { OriginProvider } from '../components/map/OriginProvider';
 import { BackgroundWork } from '../components/notifications/BackgroundWork';
 import { SCREENS } from './areas';
-import { TabNavigator } from './TabNavigator';
+import { SignedInTabs } from './SignedInTabs';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,7 +24,7 @@ export function SignedInNavigator() {
                     screenOptions={{ headerShown: false }}
                     screenLayout={keyedBySubject}
                 >
-                    <Stack.Screen name="Tabs" component={TabNavigator} />
+                    <Stack.Screen name="Tabs" component={SignedInTabs} />
                     {SCREENS.map(({ path, ...screen }) => (
                         <Stack.Screen key={screen.name} {...screen} />
                     ))}

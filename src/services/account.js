@@ -5,6 +5,6 @@ import { queryKeys } from './queryKeys';
 export const meQuery = { queryKey: queryKeys.me, queryFn: () => client.get('/me') };
 
 /** Sets up or edits the profile, and resolves to the account. */
-export function updateProfile(changes) {
+export function changeProfile(changes) {
     return client.patch('/me', changes);
 }

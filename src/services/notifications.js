@@ -11,11 +11,11 @@ export function markNotificationsRead(ids) {
 }
 
 /** Whether the person gets each type of notification. */
-export function getNotificationSettings() {
+export function readNotificationSettings() {
     return client.get('/notifications/settings');
 }
 
 /** Switches the given types on or off, and resolves to all the settings. */
-export function updateNotificationSettings(changes) {
+export function changeNotificationSettings(changes) {
     return client.patch('/notifications/settings', changes);
 }

@@ -34,7 +34,7 @@ export function answerJoinRequest(activityId, userId, verdict) {
     return client.post(`/activities/${activityId}/participants/${userId}/${verdict}`);
 }
 
-export function removeParticipant(activityId, userId) {
+export function dropParticipant(activityId, userId) {
     return client.delete(`/activities/${activityId}/participants/${userId}`);
 }
 

@@ -1,6 +1,6 @@
 // The wording that a card and the activity's own screen share.
 import { isFull } from '@turnout/rules/activities.js';
-import { formatDistance } from './distances';
+import { formatLength } from './distances';
 import { plural } from './words';
 
 const FEW_SPOTS = 2;
@@ -9,7 +9,7 @@ export const hostName = ({ host }) => host?.displayName ?? 'Former member';
 
 export function describeDistance({ distanceKm, approximate }) {
     if (distanceKm === null) return null;
-    return `${approximate ? 'About ' : ''}${formatDistance(distanceKm)} away`;
+    return `${approximate ? 'About ' : ''}${formatLength(distanceKm)} away`;
 }
 
 /** "3/4 going", or "12 went". */

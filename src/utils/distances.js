@@ -9,7 +9,7 @@ function formatAmount(amount) {
 }
 
 /** "2.4 km", or "1.5 mi" on a device that measures roads in miles. */
-export function formatDistance(km, system = DEVICE_SYSTEM) {
+export function formatLength(km, system = DEVICE_SYSTEM) {
     return system === 'us' || system === 'uk'
         ? `${formatAmount(km / KM_PER_MILE)} mi`
         : `${formatAmount(km)} km`;

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, toRadians } from '@turnout/rules/geo.js';
+import { EARTH_RADIUS_KM, radiansOf } from '@turnout/rules/geo.js';
 import { ZOOM } from '../constants/map';
 
 const EQUATOR_KM = 2 * Math.PI * EARTH_RADIUS_KM;
@@ -12,7 +12,7 @@ export const wrapLongitude = (lng) => lng - 360 * Math.round(lng / 360);
 export const worldSize = (zoom) => 512 * 2 ** zoom;
 
 export function kmPerPoint(lat, zoom) {
-    return (EQUATOR_KM * Math.cos(toRadians(lat))) / worldSize(zoom);
+    return (EQUATOR_KM * Math.cos(radiansOf(lat))) / worldSize(zoom);
 }
 
 /** The zoom at which a circle around `center` is `size` points across. */

@@ -1,4 +1,4 @@
-import { formatTimeAgo } from './times';
+import { formatAge } from './times';
 import { plural } from './words';
 
 /** "Member since Mar 2026". */
@@ -27,5 +27,5 @@ export function formatStanding({ memberSince, hostedCount, mutualFriendCount }) 
 
 /** "@maya · 3 h ago". */
 export function formatRequest({ person, createdAt }) {
-    return joinFacts([`@${person.handle}`, formatTimeAgo(createdAt)]);
+    return joinFacts([`@${person.handle}`, formatAge(createdAt)]);
 }

@@ -65,7 +65,7 @@ export function formatDayAndClock(instant) {
 }
 
 /** "45 min", "2 h" or "1 h 30 min". */
-export function formatDuration(totalMinutes) {
+export function formatMinutes(totalMinutes) {
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
     const minutes = totalMinutes % MINUTES_PER_HOUR;
     if (hours === 0) return `${minutes} min`;
@@ -73,7 +73,7 @@ export function formatDuration(totalMinutes) {
 }
 
 /** "Just now", "5 min ago", "3 h ago", "2 d ago", and the date after a week. */
-export function formatTimeAgo(instant, now = new Date()) {
+export function formatAge(instant, now = new Date()) {
     const minutes = differenceInMinutes(now, instant);
     if (minutes < 1) return 'Just now';
     if (minutes < MINUTES_PER_HOUR) return `${minutes} min ago`;

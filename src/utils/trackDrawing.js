@@ -1,4 +1,4 @@
-import { toRadians } from '@turnout/rules/geo.js';
+import { radiansOf } from '@turnout/rules/geo.js';
 
 // A flat route should look flat, not fill the chart with its noise.
 const LEAST_HEIGHT_RANGE_M = 40;
@@ -17,7 +17,7 @@ export function fitOutline(outline, { width, height, margin }) {
     const [firstLat, firstLng] = outline[0][0];
     const eastOfStart = (lng) => ((lng - firstLng + 540) % 360) - 180;
     const flat = outline.map((line) =>
-        line.map(([lat, lng]) => [eastOfStart(lng) * Math.cos(toRadians(firstLat)), -lat]),
+        line.map(([lat, lng]) => [eastOfStart(lng) * Math.cos(radiansOf(firstLat)), -lat]),
     );
 
     const [across, down] = [0, 1].map((axis) => rangeOf(flat.flat(), axis));

@@ -8,7 +8,7 @@ import {
     describeSpots,
     isNearlyFull,
 } from '../../utils/activityFacts';
-import { formatClock, formatDay, formatDuration } from '../../utils/times';
+import { formatClock, formatDay, formatMinutes } from '../../utils/times';
 import { FactTile } from './FactTile';
 
 export function FactGrid({ activity }) {
@@ -21,7 +21,7 @@ export function FactGrid({ activity }) {
                 icon="calendar-outline"
                 name="When"
                 value={formatDay(startAt)}
-                detail={`${formatClock(startAt)} · ${formatDuration(durationMin)}`}
+                detail={`${formatClock(startAt)} · ${formatMinutes(durationMin)}`}
             />
             <FactTile
                 icon="location-outline"

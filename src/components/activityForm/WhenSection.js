@@ -2,7 +2,7 @@ import { endOf } from '@turnout/rules/activities.js';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../hooks/useToday';
-import { formatClock, formatDayAndClock, formatDuration } from '../../utils/times';
+import { formatClock, formatDayAndClock, formatMinutes } from '../../utils/times';
 import { DateField } from '../common/DateField';
 import { SectionCard } from '../common/SectionCard';
 import { SliderField } from '../common/SliderField';
@@ -32,7 +32,7 @@ export function WhenSection({ control }) {
                 name="durationMin"
                 label="Duration"
                 steps={DURATIONS}
-                format={formatDuration}
+                format={formatMinutes}
                 hint={
                     isSameDay(startAt, end)
                         ? `Ends at ${formatClock(end)}`

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useCommentActions } from '../../hooks/comments/useCommentActions';
 import { useOpenProfile } from '../../hooks/people/useOpenProfile';
-import { formatTimeAgo } from '../../utils/times';
+import { formatAge } from '../../utils/times';
 import { ActionSheet } from '../common/ActionSheet';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -35,7 +35,7 @@ export function CommentRow({ activity, comment, highlighted = false, onReply }) 
                 />
                 <View style={styles.footer}>
                     <AppText variant="caption" tone="quiet">
-                        {formatTimeAgo(comment.createdAt)}
+                        {formatAge(comment.createdAt)}
                     </AppText>
                     {comment.authorIsFriend && (
                         <Tappable

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { DEFAULT_FILTERS } from '../../constants/feed';
 import { SPORTS } from '../../constants/sports';
 import { useFeedFilters } from '../../hooks/feed/useFeedFilters';
-import { formatDistance } from '../../utils/distances';
+import { formatLength } from '../../utils/distances';
 import { formatDay } from '../../utils/times';
 import { Chip } from '../common/Chip';
 import { ChipBar } from '../common/ChipBar';
@@ -20,7 +20,7 @@ export function FeedFilters({ style }) {
             name: 'radius',
             title: 'Distance',
             icon: 'navigate',
-            label: formatDistance(filters.radius),
+            label: formatLength(filters.radius),
         },
         {
             name: 'date',

@@ -2,7 +2,7 @@ import { RADIUS_STEPS_KM } from '@turnout/rules/feed.js';
 import { DEFAULT_FILTERS } from '../../constants/feed';
 import { SPORTS } from '../../constants/sports';
 import { useFeedFilters } from '../../hooks/feed/useFeedFilters';
-import { formatDistance } from '../../utils/distances';
+import { formatLength } from '../../utils/distances';
 import { toOptions } from '../../utils/options';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { FieldFrame } from '../common/FieldFrame';
@@ -41,7 +41,7 @@ export function FiltersSheet({ visible, onClose }) {
             <RangeSlider
                 label="Distance"
                 steps={RADIUS_STEPS_KM}
-                format={formatDistance}
+                format={formatLength}
                 value={filters.radius}
                 onChange={(radius) => changeFilters({ radius })}
             />

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useOrigin } from '../../hooks/map/useOrigin';
-import { formatDistance } from '../../utils/distances';
+import { formatLength } from '../../utils/distances';
 import { plural } from '../../utils/words';
 import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
@@ -45,7 +45,7 @@ export function GroupAbout({ group }) {
             <MenuRow
                 icon="location-outline"
                 label="Area"
-                value={`${formatDistance(haversineKm(point, group))} away`}
+                value={`${formatLength(haversineKm(point, group))} away`}
                 onPress={() => setMapOpen(true)}
             />
             {isModerator(group) && <QueueRow group={group} />}

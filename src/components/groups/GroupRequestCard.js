@@ -1,6 +1,6 @@
 import { useGroupWrite } from '../../hooks/groups/useGroupWrite';
 import { answerGroupRequest } from '../../services/groups';
-import { formatTimeAgo } from '../../utils/times';
+import { formatAge } from '../../utils/times';
 import { VerdictPills } from '../common/VerdictPills';
 import { StandingLine } from '../people/StandingLine';
 import { QueueCard } from './QueueCard';
@@ -16,7 +16,7 @@ export function GroupRequestCard({ groupId, item: asker }) {
     return (
         <QueueCard
             person={asker}
-            subtitle={`@${asker.handle} · ${formatTimeAgo(asker.waitingSince)}`}
+            subtitle={`@${asker.handle} · ${formatAge(asker.waitingSince)}`}
             note={asker.wasRemoved && 'Was removed from this group'}
         >
             <StandingLine standing={asker.standing} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useMarkRead } from '../../hooks/notifications/useMarkRead';
-import { useUnreadCount } from '../../hooks/notifications/useNotifications';
+import { useUnreadCount } from '../../hooks/notifications/useInbox';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { PillButton } from '../common/PillButton';
 import { UnderlinedTabs } from '../common/UnderlinedTabs';

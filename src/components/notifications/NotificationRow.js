@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { describeNotification } from '../../utils/notifications';
-import { formatTimeAgo } from '../../utils/times';
+import { formatAge } from '../../utils/times';
 import { AppText } from '../common/AppText';
 import { Tappable } from '../common/Tappable';
 import { NotificationFace } from './NotificationFace';
@@ -11,7 +11,7 @@ export function NotificationRow({ notification, onOpen }) {
     const { colors } = useAppTheme();
     const { actor, read, createdAt } = notification;
     const { icon, phrases, detail } = describeNotification(notification);
-    const age = formatTimeAgo(createdAt);
+    const age = formatAge(createdAt);
     const sentence = phrases.map(({ text }) => text).join('');
 
     return (

@@ -1,4 +1,4 @@
-import { useUnreadCount } from '../../hooks/notifications/useNotifications';
+import { useUnreadCount } from '../../hooks/notifications/useInbox';
 import { CountBadge } from '../common/CountBadge';
 
 export function UnreadBadge() {

@@ -1,4 +1,4 @@
-import { toRadians } from '@turnout/rules/geo.js';
+import { radiansOf } from '@turnout/rules/geo.js';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import mark from '../../assets/splash.png';
@@ -28,8 +28,8 @@ export function SportsOrbit({ size }) {
     const square = (width) => ({ width: width * size, height: width * size });
     const onRing = (ring, angle) => ({
         transform: [
-            { translateX: (Math.cos(toRadians(angle)) * ring * size) / 2 },
-            { translateY: (Math.sin(toRadians(angle)) * ring * size) / 2 },
+            { translateX: (Math.cos(radiansOf(angle)) * ring * size) / 2 },
+            { translateY: (Math.sin(radiansOf(angle)) * ring * size) / 2 },
         ],
     });
     const white = { backgroundColor: colors.onGradient };

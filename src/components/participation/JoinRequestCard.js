@@ -3,7 +3,7 @@ import { radius, spacing } from '../../constants/theme';
 import { useAnswerJoinRequest } from '../../hooks/participation/useAnswerJoinRequest';
 import { useOpenProfile } from '../../hooks/people/useOpenProfile';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { formatTimeAgo } from '../../utils/times';
+import { formatAge } from '../../utils/times';
 import { AppText } from '../common/AppText';
 import { PersonRow } from '../common/PersonRow';
 import { VerdictPills } from '../common/VerdictPills';
@@ -17,7 +17,7 @@ export function JoinRequestCard({ activity, person }) {
         <PersonRow
             card
             person={person}
-            subtitle={`@${person.handle} · ${formatTimeAgo(person.joinedAt)}`}
+            subtitle={`@${person.handle} · ${formatAge(person.joinedAt)}`}
             onPress={() => openProfile(person)}
         >
             <View style={styles.body}>

@@ -1,5 +1,5 @@
 import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getNotificationSettings, updateNotificationSettings } from '../../services/notifications';
+import { readNotificationSettings, changeNotificationSettings } from '../../services/notifications';
 import { useWrite } from '../useWrite';
 import { notificationKeys } from './notificationKeys';
 
@@ -8,12 +8,12 @@ const KEY = notificationKeys.settings;
 /** A switch moves at once, and goes back if its change cannot be saved. */
 export function useNotificationSettings() {
     const queryClient = useQueryClient();
-    const query = useQuery({ queryKey: KEY, queryFn: getNotificationSettings });
+    const query = useQuery({ queryKey: KEY, queryFn: readNotificationSettings });
     const { mutate } = useWrite({
         mutationKey: KEY,
         // One at a time, so that the last flip is the one that stays.
         scope: { id: 'notificationSettings' },
-        mutationFn: updateNotificationSettings,
+        mutationFn: changeNotificationSettings,
         async onSuccess(saved) {
             await queryClient.cancelQueries({ queryKey: KEY });
             queryClient.setQueryData(KEY, saved);

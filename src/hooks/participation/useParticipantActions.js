@@ -1,5 +1,5 @@
 import { isOpen, managesCohosts } from '@turnout/rules/seats.js';
-import { removeParticipant, setCohost } from '../../services/participation';
+import { dropParticipant, setCohost } from '../../services/participation';
 import { useConfirm } from '../useConfirm';
 import { useMe } from '../useMe';
 import { useSeatWrite } from './useSeatWrite';
@@ -8,7 +8,7 @@ import { useSeatWrite } from './useSeatWrite';
 export function useParticipantActions(activity, person) {
     const confirm = useConfirm();
     const isMe = useMe().id === person.id;
-    const removal = useSeatWrite({ mutationFn: () => removeParticipant(activity.id, person.id) });
+    const removal = useSeatWrite({ mutationFn: () => dropParticipant(activity.id, person.id) });
     const cohosting = useSeatWrite({
         mutationFn: (isCohost) => setCohost(activity.id, person.id, isCohost),
     });

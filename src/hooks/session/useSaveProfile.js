@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { updateProfile } from '../../services/account';
+import { changeProfile } from '../../services/account';
 import { withUploadedPhotos } from '../../services/pickedPhotos';
 import { queryKeys } from '../../services/queryKeys';
 import { useWrite } from '../useWrite';
@@ -9,7 +9,7 @@ export function useSaveProfile(form) {
     const queryClient = useQueryClient();
     return useWrite({
         mutationFn: withUploadedPhotos(({ home, ...profile }) =>
-            updateProfile({ ...profile, homeLat: home.lat, homeLng: home.lng }),
+            changeProfile({ ...profile, homeLat: home.lat, homeLng: home.lng }),
         ),
         form,
         fieldOfCode: { handle_taken: 'handle' },

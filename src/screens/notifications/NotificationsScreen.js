@@ -3,12 +3,12 @@ import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { InboxBar } from '../../components/notifications/InboxBar';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
-import { useNotifications } from '../../hooks/notifications/useNotifications';
+import { useInbox } from '../../hooks/notifications/useInbox';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 
 export function NotificationsScreen({ navigation }) {
     const [filter, setFilter] = useState('all');
-    const list = useNotifications(filter);
+    const list = useInbox(filter);
     const open = useOpenNotification();
     const empty = {
         all: {

@@ -1,9 +1,9 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { AppearanceProvider } from 'react-native-paper';
 import { createMapboxCanvas } from '../../../src/components/map/MapboxCanvas';
 import { MapSurface } from '../../../src/components/map/MapSurface';
-import { darkTheme, lightTheme } from '../../../src/constants/theme';
+import { DARK_LOOK, LIGHT_LOOK } from '../../../src/constants/theme';
 import { PartsContext } from '../../../src/hooks/useParts';
 import { toFeature } from '../../../src/utils/mapGeometry';
 
@@ -35,13 +35,13 @@ const native = {
 const propsOf = (type) => screen.UNSAFE_queryByType(type)?.props;
 const emit = (type, event, payload) => act(async () => propsOf(type)[event](payload));
 
-async function showMap({ token = 'pk.test', theme = lightTheme, ...props } = {}) {
+async function showMap({ token = 'pk.test', theme = LIGHT_LOOK, ...props } = {}) {
     render(
-        <ThemeProvider theme={theme}>
+        <AppearanceProvider theme={theme}>
             <PartsContext value={{ MapCanvas: createMapboxCanvas(token) }}>
                 <MapSurface camera={{ center: PARK, zoom: 12 }} marker={PARK} {...props} />
             </PartsContext>
-        </ThemeProvider>,
+        </AppearanceProvider>,
         { createNodeMock: () => native },
     );
     await act(async () => {});
@@ -59,7 +59,7 @@ test('no map is drawn until the token is set, and then telemetry is off', async 
 });
 
 test('the style follows the theme, and the credits clear what covers the map', async () => {
-    await showMap({ theme: darkTheme, bottomInset: 200 });
+    await showMap({ theme: DARK_LOOK, bottomInset: 200 });
     const { styleURL, logoPosition, attributionPosition } = propsOf('MapView');
     expect(styleURL).toBe('dark');
     expect(Math.min(logoPosition.bottom, attributionPosition.bottom)).toBeGreaterThan(200);

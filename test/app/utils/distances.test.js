@@ -1,4 +1,4 @@
-import { formatDistance, formatElevation } from '../../../src/utils/distances';
+import { formatLength, formatElevation } from '../../../src/utils/distances';
 
 test.each([
     [25, 'metric', '25 km'],
@@ -7,8 +7,8 @@ test.each([
     [16.09344, 'us', '10 mi'],
     [16.09344, 'uk', '10 mi'],
     [5, null, '5 km'],
-])('formatDistance shows %d km in %s units as %s', (km, system, words) => {
-    expect(formatDistance(km, system)).toBe(words);
+])('formatLength shows %d km in %s units as %s', (km, system, words) => {
+    expect(formatLength(km, system)).toBe(words);
 });
 
 test.each([

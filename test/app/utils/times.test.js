@@ -4,8 +4,8 @@ import {
     atClockTime,
     formatClock,
     formatDay,
-    formatDuration,
-    formatTimeAgo,
+    formatMinutes,
+    formatAge,
     toDayString,
 } from '../../../src/utils/times';
 
@@ -39,8 +39,8 @@ test.each([
     [45, '45 min'],
     [60, '1 h'],
     [150, '2 h 30 min'],
-])('formatDuration shows %i minutes as %s', (minutes, words) => {
-    expect(formatDuration(minutes)).toBe(words);
+])('formatMinutes shows %i minutes as %s', (minutes, words) => {
+    expect(formatMinutes(minutes)).toBe(words);
 });
 
 test.each([
@@ -49,8 +49,8 @@ test.each([
     [59, '59 min ago'],
     [60, '1 h ago'],
     [24 * 60, '1 d ago'],
-])('formatTimeAgo shows %d minutes back as %s', (minutes, words) => {
-    expect(formatTimeAgo(new Date(lateThursday - minutes * 60_000), lateThursday)).toBe(words);
+])('formatAge shows %d minutes back as %s', (minutes, words) => {
+    expect(formatAge(new Date(lateThursday - minutes * 60_000), lateThursday)).toBe(words);
 });
 
 test('toDayString gives the local day at both ends of it', () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { EARTH_RADIUS_KM, haversineKm, toRadians } from '@turnout/rules/geo.js';
+import { EARTH_RADIUS_KM, haversineKm, radiansOf } from '@turnout/rules/geo.js';
 import * as fc from 'fast-check';
 import { sql } from '../../../server/database/sql.js';
 import { idsOf } from '../../support/activities.js';
@@ -24,7 +24,7 @@ async function replaceActivities(places) {
 
 function travel(from, km, bearing) {
     const { sin, cos, asin, atan2, PI } = Math;
-    const [start, angle] = [toRadians(from.lat), km / EARTH_RADIUS_KM];
+    const [start, angle] = [radiansOf(from.lat), km / EARTH_RADIUS_KM];
     const end = asin(sin(start) * cos(angle) + cos(start) * sin(angle) * cos(bearing));
     const turn = atan2(
         sin(bearing) * sin(angle),

@@ -4,7 +4,7 @@ import { usePagedList } from '../usePagedList';
 import { notificationKeys } from './notificationKeys';
 
 /** @param {'all' | 'unread'} filter */
-export function useNotifications(filter) {
+export function useInbox(filter) {
     return usePagedList({
         queryKey: [...notificationKeys.lists, filter],
         fetchPage: (cursor) =>

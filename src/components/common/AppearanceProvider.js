@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo, useState } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { darkTheme, lightTheme } from '../../constants/theme';
+import { DARK_LOOK, LIGHT_LOOK } from '../../constants/theme';
 import { AppearanceContext } from '../../hooks/useAppearance';
 import { Icon } from './Icon';
 
@@ -10,7 +10,7 @@ const STORAGE_KEY = 'turnout.appearance';
 const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon {...{ name, size, color }} /> };
 
 /** Gives its children the light or dark theme, and remembers the person's choice on this device. */
-export function ThemeProvider({ children }) {
+export function AppearanceProvider({ children }) {
     const systemScheme = useColorScheme();
     const [appearance, setAppearance] = useState(null);
 
@@ -44,7 +44,7 @@ export function ThemeProvider({ children }) {
     return (
         <AppearanceContext value={choice}>
             <PaperProvider
-                theme={scheme === 'dark' ? darkTheme : lightTheme}
+                theme={scheme === 'dark' ? DARK_LOOK : LIGHT_LOOK}
                 settings={PAPER_SETTINGS}
             >
                 {children}

@@ -9,7 +9,7 @@ const BAR_HEIGHT = 56;
 
 const Tab = createBottomTabNavigator();
 
-export function TabNavigator() {
+export function SignedInTabs() {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     return (
