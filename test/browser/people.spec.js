@@ -1,5 +1,5 @@
 import { postActivity } from '../support/activities.js';
-import { befriend } from '../support/people.js';
+import { befriend, noticesOf } from '../support/people.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -33,10 +33,10 @@ test('Acceptance 3: Friends-only', async ({ newPerson, openApp, area }) => {
     await openTab(bens, 'Feed');
     await button(bens, 'People').click();
     await openTab(bens, 'Requests');
-    await expect(button(bens, 'Decline: Ana Reyes')).toBeVisible();
+    await expect(button(bens, 'Decline Ana Reyes')).toBeVisible();
     await screenshot(bens, 'people-requests');
     await expectAccessible(bens);
-    await button(bens, 'Accept: Ana Reyes').click();
+    await button(bens, 'Accept Ana Reyes').click();
     await expect(bens.getByText('No friend requests')).toBeVisible();
 
     await button(bens, 'Back').click();
@@ -84,10 +84,22 @@ test('Acceptance 7: Block', async ({ newPerson, openApp }) => {
     await bens.goto(`/people/${ana.id}`);
     await expect(bens.getByText('This profile is not available')).toBeVisible();
 
+    const elsewhere = await postActivity(await newPerson());
+    await bens.goto(`/activities/${elsewhere.id}`);
+    await button(bens, 'Add a comment').click();
+    await bens.getByRole('textbox', { name: 'Add a comment' }).fill(`@${ana.handle} nice`);
+    await button(bens, 'Send').click();
+    await expect(bens.getByRole('article')).toContainText(`@${ana.handle} nice`);
+    await expect(bens.getByRole('link', { name: `@${ana.handle}` })).toBeHidden();
+    expect(await ben.list(`/activities/${elsewhere.id}/comments`)).toMatchObject([
+        { mentions: [] },
+    ]);
+
     await anas.goto('/profile/blocked');
     await button(anas, 'Unblock: Ben Carter').click();
     await button(anas, 'Unblock').click();
     await expect(anas.getByText('Nobody is blocked')).toBeVisible();
+    expect(await noticesOf(ana, 'mention')).toEqual([]);
 });
 
 test('a suggestion says why, and a request can be withdrawn', async ({ newPerson, openApp }) => {
@@ -102,6 +114,7 @@ test('a suggestion says why, and a request can be withdrawn', async ({ newPerson
             1,
         );
     }
+    await screenshot(page, 'people-suggested');
     await button(page, 'Add friend: Cleo Park').click();
     await expect(button(page, 'Requested: Cleo Park')).toBeVisible();
 

@@ -70,5 +70,4 @@ export async function seed({ server, people, hoursAgo }) {
         }
     }
     await server.app.jobs.get('complete_activities').run(server.app.db);
-    for (const person of Object.values(people)) await person.post('/notifications/read');
 }

@@ -16,7 +16,7 @@ const BUTTONS = {
 
 /** Shows where the viewer stands with a person, and takes the next step. */
 export function FriendButton({ person, small = false, ...overrides }) {
-    const { take, underWay } = useFriendship(person);
+    const { take, write } = useFriendship(person);
     const {
         step,
         label,
@@ -31,7 +31,7 @@ export function FriendButton({ person, small = false, ...overrides }) {
             spokenLabel={`${label}: ${person.displayName}`}
             icon={small ? undefined : icon}
             variant={variant}
-            loading={underWay !== null}
+            loading={write.isPending}
             onPress={() => take(step)}
         />
     );

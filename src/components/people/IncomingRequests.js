@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useFriendRequests } from '../../hooks/people/usePeopleLists';
 import { formatRequest } from '../../utils/people';
 import { PagedList } from '../common/PagedList';
@@ -12,7 +13,9 @@ const EMPTY = {
 
 const renderItem = ({ item }) => (
     <PersonCard person={item.person} subtitle={formatRequest(item)}>
-        <RequestAnswers small person={item.person} />
+        <View style={styles.answers}>
+            <RequestAnswers person={item.person} />
+        </View>
     </PersonCard>
 );
 
@@ -26,3 +29,7 @@ export function IncomingRequests({ emptyAction }) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    answers: { flex: 1 },
+});

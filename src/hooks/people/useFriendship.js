@@ -49,7 +49,7 @@ function storeFriendStatus(queryClient, userId, friendStatus) {
     }
 }
 
-/** Gives `take(step)`, for a name in STEPS, and the step that is `underWay`. */
+/** Gives the `write` for a name in STEPS, and `take(step)`, which asks its question first. */
 export function useFriendship(person) {
     const queryClient = useQueryClient();
     const confirm = useConfirm();
@@ -76,5 +76,5 @@ export function useFriendship(person) {
         if (!question || (await confirm(question))) write.mutate(step);
     }
 
-    return { take, underWay: write.isPending ? write.variables : null };
+    return { take, write };
 }

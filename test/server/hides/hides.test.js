@@ -55,3 +55,18 @@ test('the list leaves out whatever the viewer can no longer see', async () => {
     await host.post('/blocks', { userId: viewer.id });
     assert.deepEqual(await hiddenTypes(), []);
 });
+
+test('a hidden comment is listed only while its thread can be read', async () => {
+    const [host, viewer] = await signUpMany(server, 2);
+    const run = `/activities/${(await postActivity(host, { needsApproval: true })).id}`;
+    const comment = await host.post(`${run}/comments`, { body: 'Ring the second bell' });
+    await assert.rejects(hide(viewer, 'comment', comment), { status: 404 });
+
+    await viewer.post(`${run}/join`);
+    await host.post(`${run}/participants/${viewer.id}/approve`);
+    await hide(viewer, 'comment', comment);
+    assert.equal((await viewer.list('/hides'))[0].text, comment.body);
+
+    await viewer.post(`${run}/leave`);
+    assert.deepEqual(await viewer.list('/hides'), []);
+});
