@@ -9,18 +9,21 @@ const DISCARD = {
     danger: true,
 };
 
-/** Asks before a changed form is left. Gives a function that goes back unasked, for after a save. */
+/**
+ * Asks before a changed form is left. Gives `leave(go)`, for after a save, which leaves unasked:
+ * by calling `go`, or else by going back.
+ */
 export function useLeaveForm(form) {
     const navigation = useNavigation();
     const confirm = useConfirm();
-    const [saved, setSaved] = useState(false);
+    const [exit, setExit] = useState(null);
 
-    usePreventRemove(form.formState.isDirty && !saved, async ({ data }) => {
+    usePreventRemove(form.formState.isDirty && !exit, async ({ data }) => {
         if (await confirm(DISCARD)) navigation.dispatch(data.action);
     });
     useEffect(() => {
-        if (saved) navigation.goBack();
-    }, [saved, navigation]);
+        exit?.();
+    }, [exit]);
 
-    return () => setSaved(true);
+    return (go = () => navigation.goBack()) => setExit(() => go);
 }

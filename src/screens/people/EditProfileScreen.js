@@ -10,7 +10,9 @@ export function EditProfileScreen() {
     const form = useProfileForm(profile);
     const save = useSaveProfile(form);
     const leave = useLeaveForm(form);
-    const submit = form.handleSubmit((changes) => save.mutate(changes, { onSuccess: leave }));
+    const submit = form.handleSubmit((changes) =>
+        save.mutate(changes, { onSuccess: () => leave() }),
+    );
 
     return (
         <Screen
