@@ -1,6 +1,6 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppearanceProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { createMapboxCanvas } from '../../../src/components/map/MapboxCanvas';
 import { MapSurface } from '../../../src/components/map/MapSurface';
 import { DARK_LOOK, LIGHT_LOOK } from '../../../src/constants/theme';
@@ -37,11 +37,11 @@ const emit = (type, event, payload) => act(async () => propsOf(type)[event](payl
 
 async function showMap({ token = 'pk.test', theme = LIGHT_LOOK, ...props } = {}) {
     render(
-        <AppearanceProvider theme={theme}>
+        <ThemeProvider theme={theme}>
             <PartsContext value={{ MapCanvas: createMapboxCanvas(token) }}>
                 <MapSurface camera={{ center: PARK, zoom: 12 }} marker={PARK} {...props} />
             </PartsContext>
-        </AppearanceProvider>,
+        </ThemeProvider>,
         { createNodeMock: () => native },
     );
     await act(async () => {});
