@@ -7,4 +7,9 @@ const project = (platform) => ({
     clearMocks: true,
 });
 
-export default { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+export default {
+    projects: [project('ios'), project('android')],
+    testTimeout: 120_000,
+    // Jest would leave one of two cores idle, and each worker holds a whole app in memory.
+    maxWorkers: 2,
+};

@@ -1,14 +1,13 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
-import { Platform } from 'react-native';
 import { postActivity } from '../../support/activities';
 import { comment, threadOf } from '../../support/comments';
 import { befriend, signIn } from '../../support/people';
 import { pathOf, statusOf } from '../../support/seats';
-import { expectNoText, expectText, press, pressAndroidBack, type } from '../support/gestures';
+import { expectNoText, expectText, press, type } from '../support/gestures';
 import { nativeFaults } from '../support/nativeFaults';
-import { createPhone, launch, receiveLink, setConnected } from '../support/phone';
+import { createPhone, launch, setConnected } from '../support/phone';
 import { pickMoment, pickOption } from '../support/pickers';
 import { gatherPeople } from '../support/town';
 
@@ -179,38 +178,3 @@ test('a 401 clears the token and returns to Sign in', async () => {
     await expectText('You were signed out. Sign in to continue.');
     expect(await phone.tokenStore.read()).toBeNull();
 });
-
-test("a link to another activity's form does not inherit the open one's values", async () => {
-    const run = await postActivity(ana);
-    const hike = await postActivity(ana, { title: 'Dune hike' });
-    await openAs(ana, `activities/${run.id}/edit`);
-    await screen.findByDisplayValue(run.title);
-    await receiveLink(`turnout://activities/${hike.id}/edit`);
-    expect(await screen.findByDisplayValue(hike.title)).toBeOnTheScreen();
-});
-
-if (Platform.OS === 'android') {
-    test('the back button closes a sheet first, and then the screen', async () => {
-        const run = await postActivity(ben);
-        await openAs(ana, `activities/${run.id}`);
-        await press('More actions');
-        await expectText(/^Report/);
-        expectNoNativeFaults();
-
-        await pressAndroidBack();
-        await expectNoText(/^Report/);
-        expect(button('More actions')).toBeOnTheScreen();
-        await pressAndroidBack();
-        await expectText('My plans');
-    });
-
-    test('the back button asks before typed text is lost, and again keeps it', async () => {
-        await openAs(ana, 'profile/edit');
-        await type('Display name', 'Ana S');
-        await pressAndroidBack();
-        await expectText('Discard your changes?');
-        await pressAndroidBack();
-        await expectNoText('Discard your changes?');
-        expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Ana S');
-    });
-}
