@@ -11,14 +11,22 @@ const STEPS = new URL('steps/', import.meta.url);
  * - `server`, with its `url`;
  * - `people`, by handle: each one's account, and an HTTP client's methods;
  * - `activities`, by title, as their hosts saw them when they were posted;
- * - `hoursAgo(hours, work)`, which runs `work` with the server's clock put back.
+ * - `hoursAgo(hours, work)`, which runs `work` with the server's clock put back;
+ * - `schedule(hours, work)`, which does so after the last step, oldest first. Notifications list in
+ *   the order that they were made, so whatever happened in the last two days goes through it.
  */
 async function runSteps(context) {
+    const events = [];
     for (const file of (await readdir(STEPS)).filter((name) => name.endsWith('.js')).sort()) {
         const step = await import(new URL(file, STEPS));
-        await step.seed(context).catch((cause) => {
+        const blame = (cause) => {
             throw new Error(`The seed failed in ${file}.`, { cause });
-        });
+        };
+        const schedule = (hours, work) => events.push({ hours, work, blame });
+        await step.seed({ ...context, schedule }).catch(blame);
+    }
+    for (const { hours, work, blame } of events.sort((one, other) => other.hours - one.hours)) {
+        await context.hoursAgo(hours, work).catch(blame);
     }
 }
 

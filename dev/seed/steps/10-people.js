@@ -41,19 +41,18 @@ const PEOPLE = [
 ];
 
 export async function seed({ server, people, hoursAgo }) {
-    await hoursAgo(60 * 24, async () => {
-        for (const [handle, displayName, home, sports] of PEOPLE) {
-            const [homeLat, homeLng] = HOMES[home];
-            const client = await signIn(server, `seed-${handle}`);
-            const account = await client.patch('/me', {
-                handle,
-                displayName,
-                sports: sports.split(' '),
-                homeLat,
-                homeLng,
-                acceptsRules: true,
-            });
-            people[handle] = { ...client, ...account };
-        }
-    });
+    for (const [index, [handle, displayName, home, sports]] of PEOPLE.entries()) {
+        const [homeLat, homeLng] = HOMES[home];
+        // One a day, and none so long ago that their session has expired.
+        const client = await hoursAgo((85 - index) * 24, () => signIn(server, `seed-${handle}`));
+        const account = await client.patch('/me', {
+            handle,
+            displayName,
+            sports: sports.split(' '),
+            homeLat,
+            homeLng,
+            acceptsRules: true,
+        });
+        people[handle] = { ...client, ...account };
+    }
 }

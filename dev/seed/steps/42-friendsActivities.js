@@ -3,7 +3,7 @@ import { arrangeOuting } from '../outings.js';
 const OUTINGS = [
     {
         title: 'Birthday run and pancakes',
-        description: 'Five easy kilometres, then breakfast is on me.',
+        description: 'Three easy miles, then breakfast is on me.',
         sport: 'run',
         paceLevel: 'easy',
         when: 'Sun 09:30',
@@ -24,7 +24,7 @@ const OUTINGS = [
         title: 'Bring-a-friend tennis',
         description: 'We swap partners every four games. I have two spare rackets.',
         sport: 'tennis',
-        when: 'Sat 15:00',
+        when: 'Sat 11:30',
         place: 'waveland',
         durationMin: 120,
         capacity: 8,

@@ -4,7 +4,7 @@ import { PLACES } from '../places.js';
 
 const HIKE_REQUESTS = {
     owen: 'Did the Palos loop twice last autumn. I can drive three from Logan Square.',
-    linh: 'New to hiking, but I walk 10 km most weekends. Would that be enough?',
+    linh: 'New to hiking, but I walk six miles most weekends. Would that be enough?',
     ruth: null,
 };
 
@@ -13,7 +13,7 @@ async function fullGame({ maya, omar, elena, lucas, ingrid }) {
         sport: 'padel',
         title: 'After-work padel four',
         description: 'The court is booked and split four ways. I bring the balls.',
-        ...next('Wed 18:30'),
+        ...next('Mon 18:00'),
         ...PLACES.union,
         durationMin: 90,
         paceLevel: 'moderate',
@@ -30,7 +30,7 @@ async function hikeWithRequests({ maya, sam, zoe, ...others }) {
         sport: 'hike',
         title: 'Small-group woods hike',
         description: 'Quiet river trails at a talking pace. Tell me a little about yourself.',
-        ...next('Sun 10:00'),
+        ...next('Sun 14:00'),
         ...PLACES.labagh,
         durationMin: 150,
         paceLevel: 'easy',
@@ -49,9 +49,9 @@ async function hikeWithRequests({ maya, sam, zoe, ...others }) {
 async function clubRun(people) {
     const { diego, hana } = people;
     const packs = [
-        ['Chatty', '6:45/km', 'aisha grace tasha arjun'],
-        ['Steady', '5:45/km', 'hana noah ingrid owen lucas'],
-        ['Tempo', '4:45/km', 'kofi marcus'],
+        ['Chatty', '11:00/mi', 'aisha arjun'],
+        ['Steady', '9:15/mi', 'hana noah ingrid owen lucas'],
+        ['Tempo', '7:40/mi', 'kofi marcus'],
     ].map(([label, pace, handles]) => ({
         group: { label, pace },
         runners: handles.split(' ').map((handle) => people[handle]),
@@ -60,7 +60,7 @@ async function clubRun(people) {
         sport: 'run',
         title: 'Club 10K in three pace groups',
         description: 'One warm-up, three groups, one coffee afterwards. Nobody is left behind.',
-        ...next('Sat 09:00'),
+        ...next('Sat 09:30'),
         ...PLACES.buckingham,
         durationMin: 75,
         paceLevel: 'moderate',
@@ -84,7 +84,7 @@ async function clubRun(people) {
 /** A run with pace groups and invitations, a waitlist behind a held seat, and requests to approve. */
 export async function seed({ people, activities, hoursAgo }) {
     for (const [index, arrange] of [clubRun, fullGame, hikeWithRequests].entries()) {
-        const activity = await hoursAgo(6 - 2 * index, () => arrange(people));
-        activities[activity.title] = activity;
+        const activity = await hoursAgo(47 - index, () => arrange(people));
+        activities[activity.title] = await people[activity.host.handle].get(pathOf(activity));
     }
 }

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { uploadPhoto } from '../../../test/support/photos.js';
+import { portrait } from '../pictures/portraits.js';
 import { court, skyline, woods } from '../pictures/scenes.js';
 
 const SUNRISE = skyline({
@@ -62,16 +63,45 @@ const PICTURES = {
     'Padel for first-timers': [GREEN_COURT],
 };
 
+// The rest have no photo, and show their initials.
+const LOOKS = {
+    maya: 'deep black curls',
+    diego: 'tan black beard',
+    priya: 'brown black long',
+    tom: 'fair blond short',
+    hana: 'fair black bob',
+    marcus: 'deep black cropped',
+    elena: 'fair chestnut bun',
+    sam: 'fair chestnut beard',
+    aisha: 'brown black bun',
+    lucas: 'tan chestnut short',
+    grace: 'fair black long',
+    noah: 'fair chestnut curls',
+    zoe: 'fair red bob',
+    owen: 'fair red short',
+    carmen: 'tan chestnut long',
+    ruth: 'brown silver curls',
+    kofi: 'deep black beard',
+    ingrid: 'fair blond long',
+    omar: 'tan black short',
+    tasha: 'deep black bun',
+};
+
+const upload = async (person, svg) =>
+    uploadPhoto(person, await sharp(Buffer.from(svg)).jpeg({ quality: 100 }).toBuffer());
+
 export async function seed({ people, activities }) {
     await Promise.all(
         Object.entries(PICTURES).map(async ([title, pictures]) => {
             const { id, host } = activities[title];
             const owner = people[host.handle];
-            const upload = async (svg) =>
-                uploadPhoto(owner, await sharp(Buffer.from(svg)).jpeg({ quality: 100 }).toBuffer());
             await owner.patch(`/activities/${id}`, {
-                photoUrls: await Promise.all(pictures.map(upload)),
+                photoUrls: await Promise.all(pictures.map((svg) => upload(owner, svg))),
             });
         }),
     );
+    for (const [index, [handle, looks]] of Object.entries(LOOKS).entries()) {
+        const person = people[handle];
+        await person.patch('/me', { photoUrl: await upload(person, portrait(looks, index)) });
+    }
 }

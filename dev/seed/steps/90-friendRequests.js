@@ -3,14 +3,12 @@ const REQUESTS = [
     ['maya', 'marcus', 30],
     ['tasha', 'diego', 3],
     ['grace', 'priya', 2],
-    ['sam', 'maya', 1],
+    ['sam', 'maya', 4],
     ['elena', 'maya', 0.3],
 ];
 
-export async function seed({ people, hoursAgo }) {
+export async function seed({ people, schedule }) {
     for (const [from, to, hours] of REQUESTS) {
-        await hoursAgo(hours, () =>
-            people[from].post('/friends/requests', { userId: people[to].id }),
-        );
+        schedule(hours, () => people[from].post('/friends/requests', { userId: people[to].id }));
     }
 }
