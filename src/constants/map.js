@@ -1,5 +1,5 @@
 /** Mapbox's scale: at zoom 0 the world is 512 points wide, and each level doubles it. */
-export const ZOOM = { world: 1, city: 11.5, district: 12.5, street: 14, closest: 17 };
+export const ZOOM = { world: 0, city: 11.5, district: 12.5, street: 14, closest: 17 };
 
 /** Pins closer together than this many points are drawn as one cluster. */
 export const CLUSTER_RADIUS = 48;

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { ZOOM } from '../../constants/map';
 import { radius, spacing } from '../../constants/theme';
 import { useLocateAction } from '../../hooks/map/useLocateAction';
 import { usePinCamera } from '../../hooks/map/usePinCamera';
 import { useParts } from '../../hooks/useParts';
 import { FieldFrame } from '../common/FieldFrame';
+import { InlineNotice } from '../common/InlineNotice';
 import { PillButton } from '../common/PillButton';
 import { MapSurface } from './MapSurface';
 import { PinPicker } from './PinPicker';
@@ -23,6 +25,8 @@ export function PinField({ control, name, label, hint = 'Tap the map to drop the
     const { camera, noteTap } = usePinCamera(pin, near);
     const { locate, isLocating } = useLocateAction(() => locator.locate({ ask: true }), onChange);
     const [enlarged, setEnlarged] = useState(false);
+    const [triedLocation, setTriedLocation] = useState(false);
+    const mustZoomIn = camera.zoom < ZOOM.city && (Boolean(pin) || triedLocation);
 
     function dropPin(point) {
         noteTap(point);
@@ -39,6 +43,16 @@ export function PinField({ control, name, label, hint = 'Tap the map to drop the
                 onPress={dropPin}
                 style={styles.map}
             />
+            {mustZoomIn && (
+                <InlineNotice
+                    icon="search"
+                    message={
+                        pin
+                            ? 'Keep tapping to get closer.'
+                            : 'Tap your part of the world to zoom in.'
+                    }
+                />
+            )}
             <View style={styles.actions}>
                 <PillButton
                     small
@@ -46,7 +60,7 @@ export function PinField({ control, name, label, hint = 'Tap the map to drop the
                     icon="locate"
                     label="Use my location"
                     loading={isLocating}
-                    onPress={locate}
+                    onPress={() => locate().then(() => setTriedLocation(true))}
                 />
                 <PillButton
                     small

@@ -5,9 +5,12 @@ import { useParts } from '../useParts';
 
 const ZOOM_STEP = 3;
 
-/** With nothing else to go on, the clock tells roughly which side of the world this is. */
+/**
+ * With nothing else to go on, the clock tells roughly which side of the world this is. The latitude
+ * fits both Oslo and Melbourne into the small map.
+ */
 function worldView() {
-    return { lat: 30, lng: wrapLongitude(-new Date().getTimezoneOffset() / 4), zoom: ZOOM.world };
+    return { lat: 18, lng: wrapLongitude(-new Date().getTimezoneOffset() / 4), zoom: ZOOM.world };
 }
 
 /**
