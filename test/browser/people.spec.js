@@ -73,7 +73,7 @@ test('Acceptance 7: Block', async ({ newPerson, openApp }) => {
 
     const anas = await openApp(ana, { path: '/people?tab=friends' });
     await anas.getByRole('button', { name: 'Ben Carter' }).click();
-    await button(anas, 'More options').click();
+    await button(anas, 'More actions').click();
     await button(anas, 'Block').click();
     await expect(anas.getByText('Block Ben Carter?')).toBeVisible();
     await button(anas, 'Block').click();
@@ -134,7 +134,7 @@ test('hiding a person can be undone at once, or from Hidden items', async ({
     const page = await openApp(await newPerson(), { path: `/people/${host.id}` });
     async function hideHost() {
         await expect(card(page, run)).toBeVisible();
-        await button(page, 'More options').click();
+        await button(page, 'More actions').click();
         await page.getByRole('button', { name: /^Hide/ }).click();
         await expect(page.getByText('Nothing coming up')).toBeVisible();
     }

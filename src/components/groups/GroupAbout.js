@@ -10,6 +10,7 @@ import { plural } from '../../utils/words';
 import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { MenuRow } from '../common/MenuRow';
 import { RowLabel } from '../common/RowLabel';
 import { Sheet } from '../common/Sheet';
@@ -30,10 +31,10 @@ export function GroupAbout({ group }) {
                 <MenuRow
                     {...members}
                     right={
-                        <AvatarStack
-                            people={group.memberPreview}
-                            max={group.memberPreview.length}
-                        />
+                        <>
+                            <AvatarStack people={group.memberPreview} size={28} />
+                            <Icon name="chevron-forward" size={18} tone="quiet" />
+                        </>
                     }
                     onPress={() => navigation.navigate('GroupMembers', { groupId: group.id })}
                 />

@@ -1,12 +1,15 @@
 import { useMyGroups } from '../../hooks/groups/useMyGroups';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { PagedList } from '../common/PagedList';
 import { GroupCard } from './GroupCard';
 
 export function MyGroups({ onDiscover }) {
+    const groups = useMyGroups();
+    useRefetchOnReturn(groups);
     return (
         <PagedList
             underButton
-            list={useMyGroups()}
+            list={groups}
             renderItem={({ item }) => <GroupCard group={item} />}
             empty={{
                 icon: 'people-outline',

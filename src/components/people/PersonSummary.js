@@ -17,7 +17,7 @@ export function PersonSummary({ profile }) {
     const { id, friendStatus, mutualFriends, mutualFriendCount } = profile;
     const MainAction = MAIN_ACTIONS[friendStatus] ?? FriendButton;
     const stats = [
-        { label: 'Friends', value: profile.friendCount },
+        { label: profile.friendCount === 1 ? 'Friend' : 'Friends', value: profile.friendCount },
         friendStatus !== 'self' && { label: 'Mutual', value: mutualFriendCount },
         { label: 'Hosted', value: profile.hostedCount },
     ].filter(Boolean);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { point } from '@turnout/rules/geo.js';
 import { newGroup } from '@turnout/rules/groups.js';
-import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLeaveForm } from '../useLeaveForm';
 import { useGroupWrite } from './useGroupWrite';
@@ -19,23 +18,16 @@ const toBody = ({ area, ...fields }) => ({ ...fields, ...area });
  */
 export function useGroupForm({ defaultValues, save, onSaved }) {
     const form = useForm({ resolver: zodResolver(schema), defaultValues });
-    const { dirtyFields, isDirty } = form.formState;
-    useLeaveForm(form);
+    const { dirtyFields } = form.formState;
+    const leave = useLeaveForm(form);
     const write = useGroupWrite({
         form,
         mutationFn(values) {
             const changed = Object.entries(values).filter(([name]) => dirtyFields[name]);
             return save(toBody(values), toBody(Object.fromEntries(changed)));
         },
-        onSuccess: () => form.reset(form.getValues()),
+        onSuccess: (group) => leave(() => onSaved(group)),
     });
-
-    // Leaving any sooner would ask whether to discard what was just saved.
-    const settled = write.isSuccess && !isDirty;
-    const leave = useEffectEvent(() => onSaved(write.data));
-    useEffect(() => {
-        if (settled) leave();
-    }, [settled]);
 
     return { form, save: write.run, isSaving: write.isPending };
 }

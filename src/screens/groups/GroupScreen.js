@@ -5,10 +5,12 @@ import { GroupMenu } from '../../components/groups/GroupMenu';
 import { GroupPage } from '../../components/groups/GroupPage';
 import { GroupView } from '../../components/groups/GroupView';
 import { useGroup } from '../../hooks/groups/useGroup';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 
 export function GroupScreen({ navigation, route }) {
     const { groupId } = route.params;
     const query = useGroup(groupId);
+    useRefetchOnReturn(query);
     const [menuOpen, setMenuOpen] = useState(false);
     const actions = query.data && [
         isModerator(query.data) && {

@@ -33,7 +33,7 @@ export function PersonScreen({ route }) {
     const refetch = (options) => Promise.all([profile.refetch(options), hosted.refetch(options)]);
     const menuButton = profile.data.friendStatus !== 'self' && {
         icon: 'ellipsis-horizontal',
-        label: 'More options',
+        label: 'More actions',
         onPress: () => setMenuOpen(true),
     };
     return (

@@ -6,7 +6,8 @@ import { AppearanceRow } from '../../components/people/AppearanceRow';
 import { EditProfileButton } from '../../components/people/EditProfileButton';
 import { ProfileCard } from '../../components/people/ProfileCard';
 import { SignOutRow } from '../../components/people/SignOutRow';
-import { PrivacyRows } from '../../components/safety/PrivacyRows';
+import { DownloadDataRow } from '../../components/safety/DownloadDataRow';
+import { PublicPageRows } from '../../components/safety/PublicPageRows';
 import { useIncomingRequestCount } from '../../hooks/people/usePeopleLists';
 import { useProfile, useRecord } from '../../hooks/people/useProfile';
 import { useMe } from '../../hooks/useMe';
@@ -20,7 +21,11 @@ export function ProfileScreen({ navigation }) {
     const requestCount = useIncomingRequestCount();
     const open = (screen, params) => () => navigation.navigate(screen, params);
     const stats = [
-        { label: 'Friends', value: friendCount, onPress: open('People', { tab: 'friends' }) },
+        {
+            label: friendCount === 1 ? 'Friend' : 'Friends',
+            value: friendCount,
+            onPress: open('People', { tab: 'friends' }),
+        },
         { label: 'Activities', value: activityCount, onPress: open('Record') },
         { label: 'Hosted', value: hostedCount, onPress: open('Person', { userId: me.id }) },
     ];
@@ -51,12 +56,21 @@ export function ProfileScreen({ navigation }) {
                     onPress={open('CalendarSubscription')}
                 />
                 <AppearanceRow />
-                <SignOutRow />
             </SectionCard>
             <SectionCard flush title="Privacy and safety">
                 <MenuRow icon="ban-outline" label="Blocked list" onPress={open('Blocked')} />
                 <MenuRow icon="eye-off-outline" label="Hidden items" onPress={open('Hidden')} />
-                <PrivacyRows />
+                <PublicPageRows />
+            </SectionCard>
+            <SectionCard flush title="Account">
+                <DownloadDataRow />
+                <SignOutRow />
+                <MenuRow
+                    danger
+                    icon="trash-outline"
+                    label="Delete account"
+                    onPress={open('DeleteAccount')}
+                />
             </SectionCard>
         </Screen>
     );
