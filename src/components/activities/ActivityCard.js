@@ -90,6 +90,12 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     struck: { textDecorationLine: 'line-through' },
     photo: { width: 72, height: 72, borderRadius: radius.field },
-    footer: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: spacing.lg, paddingBottom: 10 },
+    footer: {
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        rowGap: 0,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: 10,
+    },
     going: { flexGrow: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -1,26 +1,21 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 
-const LARGE_TEXT = 1.4;
-
 /** One of the four facts: half the row wide, or all of it where the text is large. */
 export function FactTile({ icon, name, value, detail, detailTone = 'quiet', onPress }) {
     const { colors } = useAppTheme();
-    const { fontScale } = useWindowDimensions();
+    const largeText = useLargeText();
     const Tile = onPress ? Tappable : View;
     return (
         <Tile
             accessible
             onPress={onPress}
-            style={[
-                styles.tile,
-                fontScale > LARGE_TEXT && styles.whole,
-                { backgroundColor: colors.faintTint },
-            ]}
+            style={[styles.tile, largeText && styles.whole, { backgroundColor: colors.faintTint }]}
         >
             <View style={styles.heading}>
                 <Icon name={icon} size={16} tone="brand" />

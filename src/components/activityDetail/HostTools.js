@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useCancelActivity } from '../../hooks/activities/useCancelActivity';
 import { useOnline } from '../../hooks/useOnline';
 import { PillButton } from '../common/PillButton';
+import { PillRow } from '../common/PillRow';
 
 export function HostTools({ activity }) {
     const navigation = useNavigation();
     const online = useOnline();
     const cancel = useCancelActivity(activity);
     return (
-        <View style={styles.tools}>
+        <PillRow>
             <PillButton
                 grow
                 variant="outlined"
@@ -29,10 +28,6 @@ export function HostTools({ activity }) {
                 disabled={!online}
                 onPress={cancel}
             />
-        </View>
+        </PillRow>
     );
 }
-
-const styles = StyleSheet.create({
-    tools: { flexDirection: 'row', gap: spacing.sm },
-});

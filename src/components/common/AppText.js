@@ -13,13 +13,21 @@ export function AppText({ variant = 'body', tone = 'text', center = false, style
     return (
         <Text
             maxFontSizeMultiplier={2}
-            style={[styles[variant], { color: colors[tone] }, center && styles.center, style]}
+            style={[
+                styles.text,
+                styles[variant],
+                { color: colors[tone] },
+                center && styles.center,
+                style,
+            ]}
             {...rest}
         />
     );
 }
 
 const styles = StyleSheet.create({
+    // A browser would otherwise let one long word push a row wider than the screen.
+    text: { minWidth: 0 },
     display: { fontSize: fontSize.display, lineHeight: 30, fontWeight: '800', letterSpacing: -0.4 },
     title: { fontSize: fontSize.title, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
     heading: { fontSize: fontSize.heading, lineHeight: 24, fontWeight: '700', letterSpacing: -0.2 },

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
         minWidth: TOUCH_TARGET,
         maxWidth: '100%',
         justifyContent: 'center',
+        paddingVertical: spacing.xs,
         borderRadius: radius.pill,
     },
     chip: {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
@@ -15,15 +16,16 @@ import { Tappable } from './Tappable';
  * @param {boolean} [props.card] Draws the row on a card of its own.
  */
 export function PersonRow({ person, subtitle, note, onPress, right, card = false, children }) {
+    const largeText = useLargeText();
     const Frame = card ? Card : View;
     const Identity = onPress ? Tappable : View;
     return (
         <Frame style={styles.frame}>
             <View style={styles.row}>
-                <Identity onPress={onPress} style={styles.identity}>
+                <Identity onPress={onPress} style={[styles.identity, largeText && styles.wide]}>
                     <Avatar person={person} />
                     <View style={styles.names}>
-                        <AppText variant="strong" numberOfLines={1}>
+                        <AppText variant="strong" numberOfLines={2}>
                             {person.displayName}
                         </AppText>
                         <AppText variant="small" tone="quiet" numberOfLines={subtitle ? 2 : 1}>
@@ -36,7 +38,7 @@ export function PersonRow({ person, subtitle, note, onPress, right, card = false
                         ) : null}
                     </View>
                 </Identity>
-                {right}
+                {right ? <View style={styles.controls}>{right}</View> : null}
             </View>
             {children ? <View style={styles.row}>{children}</View> : null}
         </Frame>
@@ -45,7 +47,9 @@ export function PersonRow({ person, subtitle, note, onPress, right, card = false
 
 const styles = StyleSheet.create({
     frame: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 10 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
     identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    wide: { minWidth: '70%' },
     names: { flex: 1 },
+    controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
 });

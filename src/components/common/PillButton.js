@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -23,12 +24,12 @@ function lookOf(variant, disabled) {
 /**
  * The app's button. It hugs its label in a row and stretches in a column.
  * @param {object} props
- * @param {string} props.label
+ * @param {string} props.label Empty leaves only the icon, which then needs a `spokenLabel`.
  * @param {string} [props.spokenLabel] Tells apart buttons with one label, as in a list.
  * @param {keyof VARIANTS} [props.variant]
  * @param {boolean} [props.small] For cards and rows; the target stays 44 points.
  * @param {boolean} [props.wide] The tall, full-width main action of a screen.
- * @param {boolean} [props.grow] Shares a row equally with its neighbours.
+ * @param {boolean} [props.grow] Shares a row with its neighbours: equally, unless the text is large.
  * @param {boolean} [props.loading] Shows a spinner and ignores presses.
  */
 export function PillButton({
@@ -45,6 +46,7 @@ export function PillButton({
     ...rest
 }) {
     const { colors } = useAppTheme();
+    const largeText = useLargeText();
     const { fill, edge, ink } = lookOf(variant, disabled);
     const paint = {
         backgroundColor: colors[fill],
@@ -55,20 +57,28 @@ export function PillButton({
             label={spokenLabel ?? label}
             aria-busy={loading}
             disabled={disabled || loading}
-            style={[styles.target, wide && styles.stretch, grow && styles.grow, style]}
+            style={[
+                styles.target,
+                small && styles.roomy,
+                wide && styles.stretch,
+                grow && (largeText ? styles.spread : styles.grow),
+                style,
+            ]}
             {...rest}
         >
             <View style={[styles.pill, small && styles.small, wide && styles.wide, paint]}>
                 {loading && <ActivityIndicator aria-hidden size="small" color={colors[ink]} />}
                 {icon && !loading && <Icon name={icon} size={small ? 16 : 20} tone={ink} />}
-                <AppText
-                    variant={small ? 'label' : 'strong'}
-                    tone={ink}
-                    center
-                    style={styles.label}
-                >
-                    {label}
-                </AppText>
+                {label ? (
+                    <AppText
+                        variant={small ? 'label' : 'strong'}
+                        tone={ink}
+                        center
+                        style={styles.label}
+                    >
+                        {label}
+                    </AppText>
+                ) : null}
             </View>
         </Tappable>
     );
@@ -82,7 +92,9 @@ const styles = StyleSheet.create({
         borderRadius: radius.pill,
     },
     stretch: { alignSelf: 'stretch' },
+    roomy: { paddingVertical: spacing.xs },
     grow: { flex: 1 },
+    spread: { flexGrow: 1, flexShrink: 1 },
     pill: {
         minHeight: TOUCH_TARGET,
         flexDirection: 'row',

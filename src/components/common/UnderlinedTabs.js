@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -11,9 +12,13 @@ import { Tappable } from './Tappable';
  */
 export function UnderlinedTabs({ tabs, value, onChange }) {
     const { colors } = useAppTheme();
+    const bar = useRef(null);
+    const reveal = ({ nativeEvent }) => bar.current?.scrollTo({ x: nativeEvent.layout.x });
+
     return (
         <ScrollView
             horizontal
+            ref={bar}
             role="tablist"
             alwaysBounceHorizontal={false}
             showsHorizontalScrollIndicator={false}
@@ -29,6 +34,7 @@ export function UnderlinedTabs({ tabs, value, onChange }) {
                         role="tab"
                         aria-selected={selected}
                         onPress={() => onChange(tab.value)}
+                        onLayout={selected ? reveal : undefined}
                         style={[styles.tab, selected && { borderColor: colors.brand }]}
                     >
                         <AppText variant="label" tone={selected ? 'primary' : 'quiet'}>
