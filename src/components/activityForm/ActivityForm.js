@@ -1,7 +1,7 @@
-import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { FaultyFieldsContext, useScrollToError } from '../../hooks/useScrollToError';
 import { Screen } from '../common/Screen';
 import { DetailsSection } from './DetailsSection';
 import { MoreOptions } from './MoreOptions';
@@ -13,17 +13,6 @@ import { WhenSection } from './WhenSection';
 import { WhereSection } from './WhereSection';
 import { WhoSection } from './WhoSection';
 
-const SECTIONS = [
-    { Section: WhatSection, fields: ['sport', 'otherLabel', 'title'] },
-    { Section: WhereSection, fields: ['placeLabel', 'pin'] },
-    { Section: WhenSection, fields: ['startAt', 'durationMin'] },
-    { Section: RepeatSection, fields: ['recurrence'], newOnly: true },
-    { Section: PaceSection, fields: ['paceLevel', 'paceText'] },
-    { Section: WhoSection, fields: ['groupId', 'visibility', 'capacity'] },
-    { Section: DetailsSection, fields: ['description', 'photoUrls'] },
-    { Section: MoreOptions, fields: ['paceGroups', 'routeId'] },
-];
-
 /**
  * The screen that Create and Edit share. After a refused save it scrolls to the first error.
  * @param {object} props
@@ -32,19 +21,12 @@ const SECTIONS = [
  * @param {React.ReactNode} [props.notice] Shown above the first card.
  */
 export function ActivityForm({ form, activity, saving, notice }) {
-    const scrollView = useRef(null);
-    const content = useRef(null);
-    const cards = useRef([]);
-    const sections = SECTIONS.filter(({ newOnly }) => !(newOnly && activity));
+    const { scrollView, content, faultyFields, scrollToError } = useScrollToError();
+    const { control } = form;
 
     async function submit() {
         await form.handleSubmit(saving.save)();
-        const index = sections.findIndex(({ fields }) =>
-            fields.some((name) => form.getFieldState(name).invalid),
-        );
-        cards.current[index]?.measureLayout(content.current, (_x, y) =>
-            scrollView.current.scrollTo({ y }),
-        );
+        scrollToError();
     }
 
     return (
@@ -59,17 +41,16 @@ export function ActivityForm({ form, activity, saving, notice }) {
             >
                 <View ref={content} collapsable={false} style={styles.cards}>
                     {notice}
-                    {sections.map(({ Section, fields }, index) => (
-                        <View
-                            key={fields[0]}
-                            ref={(card) => {
-                                cards.current[index] = card;
-                            }}
-                            collapsable={false}
-                        >
-                            <Section control={form.control} activity={activity} />
-                        </View>
-                    ))}
+                    <FaultyFieldsContext value={faultyFields}>
+                        <WhatSection control={control} />
+                        <WhereSection control={control} />
+                        <WhenSection control={control} />
+                        {!activity && <RepeatSection control={control} />}
+                        <PaceSection control={control} />
+                        <WhoSection control={control} activity={activity} />
+                        <DetailsSection control={control} />
+                        <MoreOptions control={control} activity={activity} />
+                    </FaultyFieldsContext>
                 </View>
             </Screen>
         </FormProvider>

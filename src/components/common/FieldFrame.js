@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useFaultyField } from '../../hooks/useScrollToError';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,8 +11,9 @@ import { Icon } from './Icon';
  * @param {string} [props.asideTone] A theme colour by name.
  */
 export function FieldFrame({ label, aside, asideTone = 'quiet', hint, error, style, children }) {
+    const view = useFaultyField(Boolean(error));
     return (
-        <View style={[styles.frame, style]}>
+        <View ref={view} collapsable={false} style={[styles.frame, style]}>
             <View style={styles.line}>
                 <AppText variant="label" style={styles.fill}>
                     {label}
