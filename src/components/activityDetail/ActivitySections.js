@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { Announcements } from '../comments/Announcements';
 import { CommentsSection } from '../comments/CommentsSection';
 import { AppText } from '../common/AppText';
 import { SectionCard } from '../common/SectionCard';
@@ -14,6 +15,7 @@ import { PlaceSection } from './PlaceSection';
 export function ActivitySections({ activity, isWhole }) {
     return (
         <View style={styles.sections}>
+            {isWhole && !activity.approximate && <Announcements activity={activity} />}
             {activity.description && (
                 <SectionCard title="About" icon="document-text-outline">
                     <AppText selectable>{activity.description}</AppText>

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useOpenThread } from '../../hooks/comments/useOpenThread';
 import { useThread } from '../../hooks/comments/useThread';
 import { useOnline } from '../../hooks/useOnline';
 import { hasShowableData } from '../../utils/queries';
@@ -13,26 +13,20 @@ import { CommentRow } from './CommentRow';
 
 const LATEST = 3;
 
-/** The announcements and the last few comments, with the ways into the thread. */
+/** The last few comments that are not pinned, with the ways into the thread. */
 export function LatestComments({ activity }) {
-    const navigation = useNavigation();
     const online = useOnline();
     const thread = useThread(activity.id);
-    const shown = thread.items.slice(0, thread.pinned.length + LATEST);
-    const open = (params) =>
-        navigation.navigate('Comments', { activityId: activity.id, ...params });
+    const { items, pinned } = thread;
+    const shown = items.slice(pinned.length, pinned.length + LATEST);
+    const { read, compose, reply } = useOpenThread(activity.id);
 
     function content() {
         if (thread.isLoading) return <Skeleton shape="row" count={1} />;
         if (!hasShowableData(thread)) return <QueryPlaceholder query={thread} skeleton="row" />;
         if (shown.length === 0) return <AppText tone="quiet">No comments yet.</AppText>;
         return shown.map((comment) => (
-            <CommentRow
-                key={comment.id}
-                activity={activity}
-                comment={comment}
-                onReply={(replyTo) => open({ compose: 'comment', replyTo })}
-            />
+            <CommentRow key={comment.id} activity={activity} comment={comment} onReply={reply} />
         ));
     }
 
@@ -41,10 +35,10 @@ export function LatestComments({ activity }) {
             title="Comments"
             icon="chatbubbles-outline"
             action={
-                shown.length > 0 && {
+                items.length > 0 && {
                     label: 'See all',
                     spokenLabel: 'See all comments',
-                    onPress: () => open(),
+                    onPress: read,
                 }
             }
         >
@@ -56,7 +50,7 @@ export function LatestComments({ activity }) {
                     icon="chatbubble-outline"
                     label="Add a comment"
                     disabled={!online}
-                    onPress={() => open({ compose: 'comment' })}
+                    onPress={() => compose('comment')}
                 />
                 {activity.myRole && (
                     <PillButton
@@ -65,7 +59,7 @@ export function LatestComments({ activity }) {
                         icon="megaphone-outline"
                         label="Announce"
                         disabled={!online}
-                        onPress={() => open({ compose: 'announcement' })}
+                        onPress={() => compose('announcement')}
                     />
                 )}
                 {!online && (
