@@ -48,6 +48,15 @@ export function formatDay(instant, now = new Date()) {
     );
 }
 
+/** "Sat", "9" and "Jan", for setting one above the other. */
+export function formatDayParts(instant) {
+    return {
+        weekday: formatWith({ weekday: 'short' }, instant),
+        day: formatWith({ day: 'numeric' }, instant),
+        month: formatWith({ month: 'short' }, instant),
+    };
+}
+
 /** "6:30 PM" or "18:30", as the device's clock shows it. */
 export function formatClock(instant) {
     return formatWith(clockOptions(), instant);

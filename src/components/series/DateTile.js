@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { formatDay } from '../../utils/times';
+import { formatDay, formatDayParts } from '../../utils/times';
 import { AppText } from '../common/AppText';
 import { Tappable } from '../common/Tappable';
 
@@ -16,6 +15,7 @@ const LOOKS = {
 export function DateTile({ date, current = false, cancelled = false, onPress }) {
     const { colors } = useAppTheme();
     const { fill, ink } = current ? LOOKS.current : LOOKS[cancelled ? 'cancelled' : 'other'];
+    const { weekday, day, month } = formatDayParts(date);
     const Tile = onPress ? Tappable : View;
     return (
         <Tile
@@ -26,13 +26,13 @@ export function DateTile({ date, current = false, cancelled = false, onPress }) 
             style={[styles.tile, { backgroundColor: colors[fill] }]}
         >
             <AppText variant="tag" tone={ink}>
-                {format(date, 'EEE')}
+                {weekday}
             </AppText>
             <AppText variant="title" tone={ink} style={cancelled && styles.struck}>
-                {format(date, 'd')}
+                {day}
             </AppText>
             <AppText variant="caption" tone={ink}>
-                {format(date, 'MMM')}
+                {month}
             </AppText>
         </Tile>
     );
