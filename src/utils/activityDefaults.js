@@ -32,6 +32,9 @@ export function suggestTitle({ sport, otherLabel, startAt, repeats, recurrence }
     return `${days.length === 1 ? weekdayName(days[0]) : 'Weekly'} ${noun}`;
 }
 
+/** Padel is played four to a court. Any other sport starts with no limit. */
+export const suggestCapacity = (sport) => (sport === 'padel' ? '4' : '');
+
 /** A new form's values. The pin keeps its `source` until the person places it themselves. */
 export function newActivityValues({ me, origin, groupId = null, now }) {
     const startAt = suggestStart(now).toISOString();
@@ -47,7 +50,6 @@ export function newActivityValues({ me, origin, groupId = null, now }) {
         placeLabel: '',
         paceLevel: 'easy',
         paceText: '',
-        capacity: '',
         groupId,
         visibility: groupId ? 'group' : 'public',
         needsApproval: false,
@@ -55,7 +57,7 @@ export function newActivityValues({ me, origin, groupId = null, now }) {
         paceGroups: [],
         routeId: null,
     };
-    return { ...values, title: suggestTitle(values) };
+    return { ...values, title: suggestTitle(values), capacity: suggestCapacity(values.sport) };
 }
 
 /** A pin that was never placed starts again from where the person is now. */

@@ -1,5 +1,8 @@
 import { ACTIVITY_LIMITS } from '@turnout/rules/activities.js';
+import { useWatch } from 'react-hook-form';
 import { VISIBILITIES } from '../../constants/visibilities';
+import { useSuggestion } from '../../hooks/activities/useSuggestion';
+import { suggestCapacity } from '../../utils/activityDefaults';
 import { FactPill } from '../common/FactPill';
 import { FieldFrame } from '../common/FieldFrame';
 import { SectionCard } from '../common/SectionCard';
@@ -9,6 +12,9 @@ import { AudienceFields } from './AudienceFields';
 const { min, max } = ACTIVITY_LIMITS.capacity;
 
 export function WhoSection({ control, activity }) {
+    const sport = useWatch({ control, name: 'sport' });
+    useSuggestion('capacity', activity ? null : suggestCapacity(sport));
+
     return (
         <SectionCard title="Who" icon="people-outline">
             {!activity || activity.myRole === 'host' ? (
