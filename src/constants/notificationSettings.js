@@ -10,7 +10,7 @@ export const SETTING_SECTIONS = [
             },
             {
                 label: 'Your seat',
-                hint: 'When you get in, lose your place or become a co-host',
+                hint: 'When you get in, lose your seat or become a co-host',
                 types: [
                     'join_approved',
                     'join_declined',

@@ -19,7 +19,7 @@ export function cancelActivity(activityId, scope) {
     return client.post(`/activities/${activityId}/cancel`, { scope });
 }
 
-/** How many people would lose their place under another `visibility` and `groupId`. */
+/** How many people would lose their seat under another `visibility` and `groupId`. */
 export async function countAudienceLoss(activityId, params) {
     const { count } = await client.get(`/activities/${activityId}/audience-loss`, { params });
     return count;

@@ -1,15 +1,16 @@
 // The wording that a card and the activity's own screen share.
 import { isFull } from '@turnout/rules/activities.js';
+import { isOpen } from '@turnout/rules/seats.js';
 import { formatLength } from './distances';
 import { plural } from './words';
 
-const FEW_SPOTS = 2;
+const FEW_SEATS = 2;
 
 export const hostName = ({ host }) => host?.displayName ?? 'Former member';
 
 export function describeDistance({ distanceKm, approximate }) {
     if (distanceKm === null) return null;
-    return `${approximate ? 'About ' : ''}${formatLength(distanceKm)} away`;
+    return `${approximate ? 'About ' : ''}${formatLength(distanceKm)}`;
 }
 
 /** "3/4 going", or "12 went". */
@@ -18,13 +19,14 @@ export function describeGoing({ goingCount, capacity, status }) {
     return `${count} ${{ scheduled: 'going', completed: 'went', cancelled: 'had joined' }[status]}`;
 }
 
-export function describeSpots(activity) {
-    const { status, capacity, goingCount } = activity;
-    if (status !== 'scheduled') return null;
+export function describeSeatsLeft(activity) {
+    const { capacity, goingCount } = activity;
+    if (!isOpen(activity, new Date())) return null;
     if (capacity === null) return 'No limit';
-    return isFull(activity) ? 'Full' : `${plural(capacity - goingCount, 'spot')} left`;
+    return isFull(activity) ? 'Full' : `${plural(capacity - goingCount, 'seat')} left`;
 }
 
-export function isNearlyFull({ status, capacity, goingCount }) {
-    return status === 'scheduled' && capacity !== null && capacity - goingCount <= FEW_SPOTS;
+export function isNearlyFull(activity) {
+    const { capacity, goingCount } = activity;
+    return isOpen(activity, new Date()) && capacity !== null && capacity - goingCount <= FEW_SEATS;
 }

@@ -1,10 +1,12 @@
+import { joinFacts } from './words';
+
 const ROLE_NAMES = { host: 'Host', cohost: 'Co-host' };
 
 /** What a participant does in an activity, such as "Co-host · Leads Tempo". */
 export function describePart({ id, role, paceGroupId }, { paceGroups }) {
     const group = paceGroups.find((each) => each.id === paceGroupId);
     const inGroup = group?.leader?.id === id ? `Leads ${group.label}` : group?.label;
-    return [ROLE_NAMES[role], inGroup].filter(Boolean).join(' · ');
+    return joinFacts([ROLE_NAMES[role], inGroup]);
 }
 
 /** Where the viewer stands: a `label` for a pill and a `message` in full. Undefined if nowhere. */

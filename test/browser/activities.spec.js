@@ -122,7 +122,7 @@ test('an edit asks before it is lost or leaves anyone out, and sends only what c
     await answer(page, 'Keep editing');
     await button(page, 'Save').click();
     await answer(page, 'Save changes');
-    await expect(heading(page, '1 person will lose their place')).toBeVisible();
+    await expect(heading(page, '1 person will lose their seat')).toBeVisible();
     const sent = page.waitForRequest((request) => request.method() === 'PATCH');
     await answer(page, 'Save anyway');
 

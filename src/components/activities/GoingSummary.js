@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { describeGoing, describeSpots, isNearlyFull } from '../../utils/activityFacts';
+import { describeGoing, describeSeatsLeft, isNearlyFull } from '../../utils/activityFacts';
 import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
 
-/** Who is going and how many, with a warning when few spots remain. */
+/** Who is going and how many, with a warning when few seats remain. */
 export function GoingSummary({ activity }) {
     const { goingPreview } = activity;
     return (
@@ -13,7 +13,7 @@ export function GoingSummary({ activity }) {
                 <AppText variant="label">{describeGoing(activity)}</AppText>
                 {isNearlyFull(activity) && (
                     <AppText variant="tag" tone="warning">
-                        {describeSpots(activity)}
+                        {describeSeatsLeft(activity)}
                     </AppText>
                 )}
             </View>

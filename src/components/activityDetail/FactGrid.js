@@ -5,7 +5,7 @@ import { useOpenPlace } from '../../hooks/activities/useOpenPlace';
 import {
     describeDistance,
     describeGoing,
-    describeSpots,
+    describeSeatsLeft,
     isNearlyFull,
 } from '../../utils/activityFacts';
 import { formatClock, formatDay, formatMinutes } from '../../utils/times';
@@ -14,6 +14,7 @@ import { FactTile } from './FactTile';
 export function FactGrid({ activity }) {
     const openPlace = useOpenPlace(activity);
     const { startAt, durationMin, approximate } = activity;
+    const distance = describeDistance(activity);
     const pace = PACE_LEVELS[activity.paceLevel];
     return (
         <View style={styles.grid}>
@@ -27,7 +28,7 @@ export function FactGrid({ activity }) {
                 icon="location-outline"
                 name="Where"
                 value={approximate ? 'Approximate area' : activity.placeLabel}
-                detail={describeDistance(activity)}
+                detail={distance && `${distance} away`}
                 onPress={approximate ? undefined : openPlace}
             />
             <FactTile icon={pace.icon} name="Pace" value={pace.label} detail={activity.paceText} />
@@ -35,7 +36,7 @@ export function FactGrid({ activity }) {
                 icon="people-outline"
                 name="People"
                 value={describeGoing(activity)}
-                detail={describeSpots(activity)}
+                detail={describeSeatsLeft(activity)}
                 detailTone={isNearlyFull(activity) ? 'warning' : 'quiet'}
             />
         </View>

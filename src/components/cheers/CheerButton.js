@@ -1,7 +1,7 @@
 import { useCheer } from '../../hooks/cheers/useCheers';
 import { useMe } from '../../hooks/useMe';
 import { useOnline } from '../../hooks/useOnline';
-import { plural } from '../../utils/words';
+import { joinFacts, plural } from '../../utils/words';
 import { FactPill } from '../common/FactPill';
 import { PillButton } from '../common/PillButton';
 
@@ -16,13 +16,13 @@ export function CheerButton({ activityId, person }) {
     const verb = mine ? 'Cheered' : 'Cheer';
     const action = person ? `${verb} ${person.displayName}` : verb;
     // Beside a name there is room for only the number.
-    const counted = person ? count.toLocaleString() : `${verb} · ${count.toLocaleString()}`;
+    const label = joinFacts([!person && verb, count > 0 && count.toLocaleString()]);
     return (
         <PillButton
             small
             icon="hand-clap"
             variant={mine ? 'filled' : 'tinted'}
-            label={count > 0 ? counted : verb}
+            label={label}
             spokenLabel={count > 0 ? `${action}, ${cheers}` : action}
             accessibilityHint={mine ? 'Takes your cheer back' : undefined}
             disabled={!online}

@@ -25,7 +25,8 @@ export function CheersBar({ activityId, children }) {
             {hasCheers && (
                 <PillButton
                     small
-                    variant="text"
+                    variant="neutral"
+                    icon="people-outline"
                     label="Who cheered"
                     onPress={() => setListOpen(true)}
                 />

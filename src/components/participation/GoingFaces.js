@@ -15,6 +15,7 @@ export function GoingFaces({ activity }) {
         <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
+            style={styles.edgeToEdge}
             contentContainerStyle={styles.strip}
         >
             {people.map((person) => (
@@ -25,8 +26,8 @@ export function GoingFaces({ activity }) {
                     style={styles.face}
                 >
                     <Avatar person={person} size={48} ring={Boolean(person.role)} />
-                    <AppText variant="caption" center numberOfLines={2} style={styles.name}>
-                        {person.displayName}
+                    <AppText variant="caption" center numberOfLines={1} style={styles.name}>
+                        {person.displayName.split(' ')[0]}
                     </AppText>
                 </Tappable>
             ))}
@@ -35,7 +36,8 @@ export function GoingFaces({ activity }) {
 }
 
 const styles = StyleSheet.create({
-    strip: { gap: spacing.sm },
-    face: { width: 64, alignItems: 'center', gap: spacing.xs },
+    edgeToEdge: { marginHorizontal: -spacing.lg },
+    strip: { gap: spacing.md, paddingHorizontal: spacing.lg },
+    face: { maxWidth: 88, alignItems: 'center', gap: spacing.xs },
     name: { alignSelf: 'stretch' },
 });

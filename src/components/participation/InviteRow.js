@@ -9,7 +9,7 @@ const STATES = {
     invited: { label: 'Invited', icon: 'checkmark', tone: 'info' },
     going: { label: 'Going', icon: 'checkmark-circle', tone: 'success' },
     waiting: { label: 'Waiting', tone: 'warning' },
-    requested: { label: 'Asked', tone: 'warning' },
+    requested: { label: 'Requested', tone: 'warning' },
     removed: { label: 'Removed' },
 };
 

@@ -3,28 +3,34 @@ import { isFull } from '@turnout/rules/activities.js';
 import { isOpen, isRollCallOpen, mayInvite, ROLL_CALL_LEAD_MIN } from '@turnout/rules/seats.js';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { plural } from '../../utils/words';
+import { joinFacts, plural } from '../../utils/words';
 import { AppText } from '../common/AppText';
 import { MenuRow } from '../common/MenuRow';
 import { SectionCard } from '../common/SectionCard';
 import { GoingFaces } from './GoingFaces';
 
-function describeSeats({ goingCount, capacity, heldSeatCount, waitingCount }) {
-    return [
-        capacity === null
-            ? plural(goingCount, 'person', 'people')
-            : `${goingCount} of ${capacity} seats taken`,
+const TITLES = { scheduled: "Who's going", completed: 'Who went', cancelled: 'Who had joined' };
+const NOT_YET = {
+    hint: `Opens ${ROLL_CALL_LEAD_MIN} minutes before the start`,
+    disabled: true,
+    right: null,
+};
+
+function describeSeats({ status, goingCount, capacity, heldSeatCount, waitingCount }) {
+    const people = plural(goingCount, 'person', 'people');
+    if (status !== 'scheduled') return people;
+    return joinFacts([
+        capacity === null ? people : `${goingCount} of ${capacity} seats taken`,
         heldSeatCount > 0 &&
             `${heldSeatCount} held for ${heldSeatCount === 1 ? 'a guest' : 'guests'}`,
         waitingCount > 0 && `${waitingCount} waiting`,
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    ]);
 }
 
 function toolsFor(activity, now) {
     const { myRole, capacity, status } = activity;
     const open = isOpen(activity, now);
+    const rollCall = { screen: 'RollCall', icon: 'checkbox-outline', label: 'Roll call' };
     return [
         // The host has this as the screen's main action.
         open &&
@@ -43,14 +49,8 @@ function toolsFor(activity, now) {
                 label: 'Find a substitute',
             },
         myRole &&
-            status !== 'cancelled' && {
-                screen: 'RollCall',
-                icon: 'checkbox-outline',
-                label: 'Roll call',
-                hint:
-                    !isRollCallOpen(activity, now) &&
-                    `Opens ${ROLL_CALL_LEAD_MIN} minutes before the start`,
-            },
+            status !== 'cancelled' &&
+            (isRollCallOpen(activity, now) ? rollCall : { ...rollCall, ...NOT_YET }),
     ].filter(Boolean);
 }
 
@@ -58,14 +58,16 @@ function toolsFor(activity, now) {
 export function PeopleGoingSection({ activity }) {
     const navigation = useNavigation();
     const open = (screen) => () => navigation.navigate(screen, { activityId: activity.id });
-    const seeAll = activity.myRole
-        ? { label: 'Manage', spokenLabel: 'Manage people' }
-        : { label: 'See all', spokenLabel: 'See all people' };
+    const now = new Date();
+    const seeAll =
+        activity.myRole && isOpen(activity, now)
+            ? { label: 'Manage', spokenLabel: 'Manage people' }
+            : { label: 'See all', spokenLabel: 'See all people' };
 
     return (
         <SectionCard
             flush
-            title={activity.status === 'completed' ? 'Who went' : "Who's going"}
+            title={TITLES[activity.status]}
             icon="people-outline"
             action={!activity.approximate && { ...seeAll, onPress: open('Participants') }}
         >
@@ -74,12 +76,12 @@ export function PeopleGoingSection({ activity }) {
                     {describeSeats(activity)}
                 </AppText>
                 {activity.approximate ? (
-                    <AppText>You can see who once a host approves you.</AppText>
+                    <AppText tone="quiet">You can see who once a host approves you.</AppText>
                 ) : (
                     <GoingFaces activity={activity} />
                 )}
             </View>
-            {toolsFor(activity, new Date()).map(({ screen, ...row }) => (
+            {toolsFor(activity, now).map(({ screen, ...row }) => (
                 <MenuRow key={screen} onPress={open(screen)} {...row} />
             ))}
         </SectionCard>

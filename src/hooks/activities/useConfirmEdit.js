@@ -27,7 +27,7 @@ export function useConfirmEdit(activity) {
         if (count === 0) return scope;
         return confirm({
             ...KEEP_EDITING,
-            title: `${plural(count, 'person', 'people')} will lose their place`,
+            title: `${plural(count, 'person', 'people')} will lose their seat`,
             message: "They won't be able to see this activity any more, and will be told so.",
             choices: [{ value: scope, label: 'Save anyway', danger: true }],
         });
