@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { noop, partialMatchKey } from '@tanstack/react-query';
+import { noop, partialMatchKey, timeoutManager } from '@tanstack/react-query';
 import {
     persistQueryClientRestore,
     persistQueryClientSubscribe,
@@ -13,6 +13,7 @@ const CACHE_VERSION = '1';
 // Android cannot read back a stored value much past 2 MB.
 const MAX_BYTES = 1_000_000;
 const MAX_PAGES = 5;
+const SAVE_DELAY_MS = 300;
 const SAVED_FIRST = [queryKeys.me, queryKeys.plans, queryKeys.feed];
 
 function rank({ queryKey }) {
@@ -48,6 +49,12 @@ function serializeWithinLimit({ clientState, ...stamp }) {
     return JSON.stringify({ ...stamp, clientState: { ...clientState, queries } });
 }
 
+/** A save falls due on the tap that changes something, and must not hold up that tap's frame. */
+async function serializeSoon(client) {
+    await new Promise((resolve) => timeoutManager.setTimeout(resolve, SAVE_DELAY_MS));
+    return serializeWithinLimit(client);
+}
+
 /**
  * Fills a query client from the device, then keeps the device's copy up to date.
  * @returns {Promise<() => void>} Stops saving.
@@ -64,7 +71,7 @@ export async function restoreAndKeepSaved(queryClient) {
         persister: createAsyncStoragePersister({
             storage,
             key: 'cache',
-            serialize: serializeWithinLimit,
+            serialize: serializeSoon,
         }),
         maxAge: CACHE_LIFETIME_MS,
         buster: CACHE_VERSION,
