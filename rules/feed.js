@@ -24,7 +24,7 @@ export const originQuery = z.object({ lat: queryNumber(latitude), lng: queryNumb
 export const activityListQuery = originQuery.extend(pageQuery.shape);
 
 export const plansQuery = activityListQuery.extend({
-    when: z.enum(['upcoming', 'past'], 'Use upcoming or past').default('upcoming'),
+    when: queryValue(z.enum(['upcoming', 'past'], 'Use upcoming or past'), 'upcoming'),
 });
 
 /** What the Feed and the Map both ask. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { activityListQuery } from './feed.js';
-import { calendarDate } from './values.js';
+import { calendarDate, queryValue } from './values.js';
 
-export const MAX_SERIES_WEEKS = 26;
+const MAX_SERIES_WEEKS = 26;
 
 export const TOO_FAR = `Pick a date within ${MAX_SERIES_WEEKS} weeks from today`;
 const WEEKDAY_MESSAGE = 'Use 1 for Monday to 7 for Sunday';
@@ -20,7 +20,7 @@ export const recurrence = z.object({
 export const scope = z.enum(['this', 'future'], 'Use this or future').default('this');
 
 export const seriesDatesQuery = activityListQuery.extend({
-    when: z.enum(['all', 'upcoming'], 'Use all or upcoming').default('all'),
+    when: queryValue(z.enum(['all', 'upcoming'], 'Use all or upcoming'), 'all'),
 });
 
 export const seriesExtension = z.object({

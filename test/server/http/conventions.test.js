@@ -101,3 +101,30 @@ test('production settings name what is missing, and tidy what is given', () => {
         [['ios', 'android'], 'https://turnout.example'],
     );
 });
+
+test('a request with no body is taken, whatever content type its client adds', async () => {
+    for (const type of ['text/plain', 'application/x-www-form-urlencoded']) {
+        const answer = await person.send('POST', '/notifications/read', undefined, {
+            'content-type': type,
+        });
+        assert.equal(answer.status, 204, type);
+    }
+});
+
+test('a blank query parameter counts as absent', async () => {
+    await postActivity(person);
+    assert.deepEqual(
+        await person.get('/me/plans', { when: '', limit: '', lat: '', lng: '', cursor: '' }),
+        await person.get('/me/plans'),
+    );
+});
+
+test('an instant may have any offset, and may leave out its seconds', async () => {
+    for (const time of ['12:30Z', '18:00+05:30', '06:30:00-06:00', '12:30:00.000000+00:00']) {
+        const { startAt } = await postActivity(person, { startAt: `2100-05-01T${time}` });
+        assert.equal(startAt, '2100-05-01T12:30:00.000Z');
+    }
+    await assert.rejects(postActivity(person, { startAt: '2100-05-01T12:30:00' }), {
+        fields: { startAt: 'Pick a date and time' },
+    });
+});
