@@ -33,6 +33,9 @@ export const threadQuery = pageQuery.extend({
 /** The fields beside `items` are filled on the first page only. */
 export const threadPage = pageOf(comment).extend({
     pinned: z.array(comment).describe('The latest announcements, which `items` also lists'),
+    blockedCount: z
+        .number()
+        .describe('For hosts: comments that others see, but a block hides from them'),
     hasNewer: z.boolean().describe('Comments were written after `from`'),
     newerFrom: z
         .string()

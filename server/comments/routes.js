@@ -1,7 +1,9 @@
 import { comment, newComment, threadPage, threadQuery } from '@turnout/rules/comments.js';
+import { thenDone } from '../activities/changes.js';
 import { createOnce, idempotencyHeaders } from '../http/idempotency.js';
 import { idParams, noContent } from '../http/schemas.js';
-import { postComment, removeComment } from './comments.js';
+import { postComment } from './comments.js';
+import { removeBlockedComments, removeComment } from './removal.js';
 import { readOwnComment, readThread } from './thread.js';
 
 export async function commentRoutes(app) {
@@ -37,6 +39,13 @@ export async function commentRoutes(app) {
             });
             return reply.status(201).send(posted);
         },
+    );
+
+    app.delete(
+        '/activities/:id/blocked-comments',
+        thenDone(removeBlockedComments, {
+            summary: 'Remove the comments that a block hides from me, as a host',
+        }),
     );
 
     app.delete(

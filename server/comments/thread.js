@@ -3,7 +3,7 @@ import { accessAsInsider } from '../activities/insiders.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { found } from '../http/errors.js';
-import { selectComments, showsComment } from './view.js';
+import { commentsAcrossBlocks, selectComments, showsComment } from './view.js';
 
 const NEWEST_FIRST = pagedBy([['seq', 'c.seq', 'bigint']], 'desc');
 
@@ -22,9 +22,15 @@ function findStart(db, viewer, activityId, commentId, count) {
         ) start`);
 }
 
+async function countBlocked(db, viewer, activityId) {
+    const { count } = await db.one(sql`
+        select count(*) from (${commentsAcrossBlocks(viewer.id, activityId)}) blocked`);
+    return count;
+}
+
 /** One page of a thread, as `threadPage` declares it. */
 export async function readThread(db, viewer, activityId, { from, ...page }) {
-    await accessAsInsider(db, viewer, activityId);
+    const { myRole } = await accessAsInsider(db, viewer, activityId);
     const isFirstPage = !page.cursor;
     const step = Math.ceil(page.limit / 2);
     const start =
@@ -33,18 +39,20 @@ export async function readThread(db, viewer, activityId, { from, ...page }) {
         selectComments(viewer.id, sql`c.activity_id = ${activityId} and ${where}`);
 
     const range = start ? sql`c.seq <= ${start.seq}` : NEWEST_FIRST.after(page);
-    const [rows, pinned] = await Promise.all([
+    const [rows, pinned, blockedCount] = await Promise.all([
         db.many(sql`${select(range)} ${NEWEST_FIRST.take(page)}`),
         isFirstPage
             ? db.many(sql`
                 ${select(sql`c.is_announcement`)} order by c.seq desc limit ${COMMENT_LIMITS.pinned}`)
             : [],
+        isFirstPage && myRole ? countBlocked(db, viewer, activityId) : 0,
     ]);
 
     const newerIds = start?.newerIds ?? [];
     return {
         ...NEWEST_FIRST.toPage(rows, page),
         pinned,
+        blockedCount,
         hasNewer: newerIds.length > 0,
         newerFrom: newerIds.length > step ? newerIds[step - 1] : null,
     };

@@ -1,3 +1,4 @@
+import { canSee, isInsider } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { personJson } from '../people/person.js';
 import { areFriends, hasHidden, seesPerson } from '../people/relations.js';
@@ -11,6 +12,24 @@ export function showsComment(viewerId) {
                 and not ${hasHidden(viewerId, 'user', sql`author.id`)}
                 and not ${hasHidden(viewerId, 'comment', sql`c.id`)}
             from users author where author.id = c.author_id))`;
+}
+
+/** Whether the viewer may read the comment `c` by `u` on the activity `a`, hides aside. */
+export function mayReadComment(viewerId) {
+    return sql`(
+        not c.hidden and ${seesPerson(viewerId, 'u')} and ${canSee(viewerId)} and ${isInsider(viewerId)})`;
+}
+
+/** A query for an activity's comments `c` that only a block keeps from the viewer. */
+export function commentsAcrossBlocks(viewerId, activityId) {
+    return sql`
+        select c.id, c.activity_id, c.author_id
+        from comments c join users author on author.id = c.author_id
+        where c.activity_id = ${activityId} and not c.hidden and author.listed
+            and c.author_id = any(array(
+                select blocked_id from blocks where blocker_id = ${viewerId}
+                union all
+                select blocker_id from blocks where blocked_id = ${viewerId}))`;
 }
 
 /** Selects the comments `c` that meet `where` and are shown to the viewer. */

@@ -11,7 +11,7 @@ create table comments (
 );
 create index on comments (activity_id, seq);
 create index comments_pinned on comments (activity_id, seq) where is_announcement;
-create index on comments (author_id);
+create index on comments (author_id, activity_id);
 
 -- When each person last commented, newest first. Apart from the comments, so that removing one
 -- does not buy another.

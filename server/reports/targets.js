@@ -1,4 +1,5 @@
-import { canSee, isInsider } from '../activities/visibility.js';
+import { canSee } from '../activities/visibility.js';
+import { mayReadComment } from '../comments/view.js';
 import { sql } from '../database/sql.js';
 import { hasBlocked, seesPerson } from '../people/relations.js';
 
@@ -24,8 +25,7 @@ const REPORTABLE = {
         from comments c
         join users u on u.id = c.author_id
         join activities a on a.id = c.activity_id
-        where c.id = ${id} and not c.hidden and ${seesPerson(viewerId, 'u')}
-            and ${canSee(viewerId)} and ${isInsider(viewerId)}`,
+        where c.id = ${id} and ${mayReadComment(viewerId)}`,
     group: (viewerId, id) => sql`
         select m.user_id, ${TARGET_TEXT.group} as text
         from groups g join group_members m on m.group_id = g.id and m.role = 'owner'

@@ -22,7 +22,12 @@ export const commentRoutes = {
                         !isBlocked(store, me.id, authorId) && !hasHidden(store, me, id, authorId),
                 )
                 .map((row) => viewComment(request, row));
-            return page(items.reverse(), { pinned: [], hasNewer: false, newerFrom: null });
+            return page(items.reverse(), {
+                pinned: [],
+                blockedCount: 0,
+                hasNewer: false,
+                newerFrom: null,
+            });
         },
     },
     'POST /activities/:id/comments': {
