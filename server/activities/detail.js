@@ -10,7 +10,10 @@ export async function readActivity(db, viewer, activityId, query) {
     const ids = sql`select a.id from activities a where a.id = ${activityId} and ${canSee(viewer.id)}`;
     const moreColumns = sql`,
         ${managingRole(viewer.id)} as my_role,
-        case when sight.insider then a.route_id end as route_id,
+        (
+            select t.id from tracks t join users owner on owner.id = t.owner_id
+            where t.id = a.route_id and sight.insider and owner.listed
+        ) as route_id,
         (
             select json_build_object('id', id, 'weekdays', weekdays, 'untilDate', until_date)
             from series where id = a.series_id

@@ -4,6 +4,7 @@ import { assignments, sql } from '../database/sql.js';
 import { conflict, invalid } from '../http/errors.js';
 import { admitRequests } from '../participation/approval.js';
 import { fillSeats } from '../participation/seats.js';
+import { photoUrlsOf } from '../photos/attachments.js';
 import { moveBetween, movedStart } from '../series/localTimes.js';
 import { movePattern } from '../series/pattern.js';
 import { lockScope } from '../series/scope.js';
@@ -14,7 +15,7 @@ import {
     requireMembership,
     settleAudience,
 } from './audience.js';
-import { prepareFields } from './fields.js';
+import { changedFields, prepareFields } from './fields.js';
 import { tellParticipants } from './tellParticipants.js';
 
 const REFUSALS = {
@@ -80,15 +81,23 @@ async function settlePeople(tx, viewer, edits, columns) {
     else await fillSeats(tx, idsOf(scheduled));
 }
 
-/** Writes the fields that were sent to one date, or to it and the later ones, in place. */
+/** Writes the fields that changed to one date, or to it and the later ones, in place. */
 export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
     const { activity, dates, toTheEnd } = await lockScope(tx, viewer, activityId, scope);
     const phase = phaseOf(activity, tx.now());
     if (REFUSALS[phase]) throw conflict(phase, REFUSALS[phase]);
 
-    const { photoUrls, paceGroups, routeId, ...columns } = prepareFields(sent, tx.now(), activity);
+    const changes = changedFields(sent, {
+        ...activity,
+        photoUrls: await photoUrlsOf(tx, activityId),
+    });
+    const { photoUrls, paceGroups, routeId, ...columns } = prepareFields(
+        changes,
+        tx.now(),
+        activity,
+    );
     const edited = { ...activity, ...columns, editedAlone: !toTheEnd };
-    const move = columns.startAt && moveBetween(activity, edited);
+    const move = (columns.startAt || columns.timeZone) && moveBetween(activity, edited);
     const edits = dates.map((before) => {
         if (before.id === activityId) return { before, after: edited };
         const startAt = move ? movedStart(before, move) : before.startAt;

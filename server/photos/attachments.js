@@ -21,6 +21,13 @@ export async function claimPhotos(tx, viewer, urls, { field, keptFrom = null }) 
     return photoIds;
 }
 
+export async function photoUrlsOf(db, activityId) {
+    const photos = await db.many(sql`
+        select photo_url(photo_id) from activity_photos
+        where activity_id = ${activityId} order by position`);
+    return photos.map(({ photoUrl }) => photoUrl);
+}
+
 /** Makes `photoIds` the photos of each of these activities. One left attached nowhere is removed. */
 export async function setActivityPhotos(tx, activityIds, photoIds) {
     const earlier = await tx.many(sql`

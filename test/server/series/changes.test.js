@@ -4,6 +4,7 @@ import { beforeEach, test } from 'node:test';
 import { idsOf, postActivity } from '../../support/activities.js';
 import { createGroup } from '../../support/groups.js';
 import { noticesOf, signUpMany } from '../../support/people.js';
+import { uploadPhoto } from '../../support/photos.js';
 import { datesOf } from '../../support/series.js';
 import { startTestServer } from '../../support/server.js';
 
@@ -175,4 +176,50 @@ test('the host is told once before a series runs out, unless they ended it', asy
     await running.host.post(`/series/${running.seriesId}/extend`, { untilDate: '2027-04-20' });
     assert.equal((await noticesOn('2027-04-12')).length, 2);
     assert.deepEqual(await noticesOf(ended.host, 'series_ending'), []);
+});
+
+test('sending the whole form for all future writes only what changed in it', async () => {
+    const { host, week } = await tuesdays();
+    const own = await host.patch(week(3), {
+        title: 'Hill repeats',
+        startAt: '2027-03-16T07:00:00-05:00',
+        visibility: 'friends',
+        photoUrls: [await uploadPhoto(host)],
+    });
+
+    await host.patch(week(2), { ...(await host.get(week(2))), capacity: 8, scope: 'future' });
+
+    const edited = await host.get(week(3));
+    assert.deepEqual(edited, { ...own, capacity: 8, updatedAt: edited.updatedAt });
+});
+
+test('a pin that moves due north is written whole to a date with a pin of its own', async () => {
+    const { host, week, each } = await tuesdays(() => ({ lat: 41, lng: -87 }));
+    await host.patch(week(3), { lat: 40, lng: -86 });
+
+    await host.patch(week(2), { lat: 42, lng: -87, scope: 'future' });
+
+    assert.deepEqual(await each('lng'), [-87, -87, -87, -87]);
+});
+
+test('a move back past an earlier date leaves that date alone, even if sent twice', async () => {
+    const { host, week } = await tuesdays();
+    const { title, startAt } = await host.get(week(2));
+    const move = { title: 'Monday run', startAt: '2027-03-08T07:00:00-06:00', scope: 'future' };
+
+    await Promise.all([host.patch(week(3), move), host.patch(week(3), move)]);
+
+    const earlier = await host.get(week(2));
+    assert.deepEqual([earlier.title, earlier.startAt], [title, startAt]);
+    assert.equal((await host.get(week(4))).startAt, '2027-03-15T12:00:00.000Z');
+});
+
+test('a new time zone for all future keeps one local clock time, in an extension too', async () => {
+    const { host, seriesId, week, each } = await tuesdays();
+
+    await host.patch(week(1), { timeZone: 'America/Phoenix', scope: 'future' });
+    await host.post(`/series/${seriesId}/extend`, { untilDate: '2027-03-30' });
+
+    const clockTimes = (await each('startAt')).map((startAt) => startAt.slice(11, 16));
+    assert.deepEqual(clockTimes, Array(5).fill('00:00'));
 });

@@ -4,7 +4,8 @@ import { haversineKm } from '@turnout/rules/geo.js';
 import { sql } from '../../../server/database/sql.js';
 import { hoursFromNow, postActivity } from '../../support/activities.js';
 import { asUpload, gpxFile, pointsNorth, recording } from '../../support/gpx.js';
-import { CHICAGO, signUpMany } from '../../support/people.js';
+import { CHICAGO, signUp, signUpMany } from '../../support/people.js';
+import { pathOf } from '../../support/seats.js';
 import { startTestServer } from '../../support/server.js';
 
 const server = await startTestServer();
@@ -135,4 +136,15 @@ test('an upload is its owner’s alone, a series carries it, and an unused one i
     assert.equal((await guest.get(`/activities/${last.id}/route`)).distanceM, 2000);
     await assert.rejects(guest.get(`/activities/${id}/route`), { status: 404 });
     await assert.rejects(host.get(`/routes/${unused.id}`), { status: 404 });
+});
+
+test('an activity stops offering a route whose owner has deleted their account', async () => {
+    const leaver = await signUp(server);
+    const run = await postActivity(leaver);
+    await leaver.put(pathOf(run, 'route'), asUpload(clean));
+    assert.ok((await guest.post(pathOf(run, 'join'))).routeId);
+
+    await leaver.delete('/me');
+
+    assert.equal((await guest.get(pathOf(run))).routeId, null);
 });
