@@ -9,7 +9,7 @@ import { id, instant, queryValue, timeZone } from './values.js';
 
 export const PACE_LEVELS = ['easy', 'moderate', 'hard'];
 export const VISIBILITIES = ['public', 'friends_of_friends', 'friends', 'group'];
-export const PARTICIPATION_STATUSES = [
+const PARTICIPATION_STATUSES = [
     'going',
     'waiting',
     'invited',

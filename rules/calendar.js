@@ -2,7 +2,7 @@ import { endOf } from './activities.js';
 
 export const CALENDAR_FEED_LIMITS = { pastDays: 30, entries: 500 };
 
-export const HIDDEN_PLACE = 'The meeting point is shared once a host approves you';
+const HIDDEN_PLACE = 'The meeting point is shared once a host approves you';
 
 /** What a calendar holds of an activity, be it in a file, a feed or the phone's own dialog. */
 export function calendarEntry(activity, url) {

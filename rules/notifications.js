@@ -33,7 +33,7 @@ export const NOTIFICATION_TARGETS = {
 
 export const NOTIFICATION_TYPES = Object.keys(NOTIFICATION_TARGETS);
 
-export const MAX_IDS_MARKED_AT_ONCE = 500;
+const MAX_IDS_MARKED_AT_ONCE = 500;
 
 const notificationType = z.enum(NOTIFICATION_TYPES, 'This is not a type of notification');
 

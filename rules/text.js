@@ -36,7 +36,7 @@ export function optionalText({ max }) {
 export const HANDLE_LENGTH = { min: 3, max: 30 };
 
 /** Drops what people add when they type a handle: capitals, spaces around it and a leading @. */
-export function normalizeHandle(typed) {
+function normalizeHandle(typed) {
     return typed.trim().replace(/^@/, '').toLowerCase();
 }
 

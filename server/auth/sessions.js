@@ -1,12 +1,11 @@
 import { newRow, sql } from '../database/sql.js';
 import { forbidden } from '../http/errors.js';
+import { KEPT_DAYS } from '../privacy/retention.js';
 import { closeSockets } from '../realtime/publish.js';
-import { DAY_MS } from '../time.js';
+import { daysAgo } from '../time.js';
 import { randomToken, sha256 } from './secrets.js';
 
-export const IDLE_DAYS = 90;
-
-const idleCutoff = (db) => new Date(db.now() - IDLE_DAYS * DAY_MS);
+const idleCutoff = (db) => daysAgo(db, KEPT_DAYS.idleSession);
 
 /** Makes sign-ins and suspensions of one subject take turns, even before it has an account. */
 export async function lockSubject(tx, subjectHash) {
@@ -39,7 +38,7 @@ export async function findViewer(db, token) {
         where s.token_hash = ${sha256(token)} and s.last_used_at > ${idleCutoff(db)}
             and u.deletion_requested_at is null and u.suspended_at is null`);
     // Once a day is close enough for a 90-day limit, and keeps reads free of writes.
-    if (viewer && db.now() - viewer.lastUsedAt > DAY_MS) {
+    if (viewer && viewer.lastUsedAt < daysAgo(db, 1)) {
         await db.run(
             sql`update sessions set last_used_at = ${db.now()} where id = ${viewer.sessionId}`,
         );

@@ -2,7 +2,7 @@ import { CALENDAR_FEED_LIMITS } from '@turnout/rules/calendar.js';
 import { canSee, isInsider, knownPlace } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { found } from '../http/errors.js';
-import { DAY_MS } from '../time.js';
+import { daysAgo } from '../time.js';
 
 /** What a calendar needs of the activity `a`. The place is exact only where `insider` holds. */
 export function entryColumns(insider) {
@@ -32,7 +32,7 @@ export async function readFeed(db, token) {
             select u.id from calendar_feeds f join users u on u.id = f.user_id
             where f.token = ${token} and u.listed`),
     );
-    const since = new Date(db.now() - CALENDAR_FEED_LIMITS.pastDays * DAY_MS);
+    const since = daysAgo(db, CALENDAR_FEED_LIMITS.pastDays);
     const planned = sql`a.start_at > ${since} and a.id in (
         select activity_id from participations where user_id = ${owner.id} and status = 'going')`;
     return db.many(sql`

@@ -1,4 +1,3 @@
-create extension if not exists pg_trgm;
 create extension if not exists unaccent;
 
 -- Text as search compares it. Names are qualified so that a restored dump can use it too.

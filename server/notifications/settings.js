@@ -1,9 +1,14 @@
 import { NOTIFICATION_TYPES } from '@turnout/rules/notifications.js';
 import { sql } from '../database/sql.js';
 
-export async function readNotificationSettings(db, viewer) {
+export async function readMutedTypes(db, viewer) {
     const { muted } = await db.one(sql`
         select muted_notifications as muted from users where id = ${viewer.id}`);
+    return muted;
+}
+
+export async function readNotificationSettings(db, viewer) {
+    const muted = await readMutedTypes(db, viewer);
     return Object.fromEntries(NOTIFICATION_TYPES.map((type) => [type, !muted.includes(type)]));
 }
 

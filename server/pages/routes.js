@@ -2,7 +2,7 @@ import { COMMUNITY_RULES } from '@turnout/rules/communityRules.js';
 import { DAYS_UNTIL_PURGE, DELETION_EFFECTS } from '@turnout/rules/privacy.js';
 import { REPORTERS_TO_HIDE_A_COMMENT } from '@turnout/rules/reports.js';
 import { z } from 'zod';
-import { IDLE_DAYS } from '../auth/sessions.js';
+import { KEPT_DAYS } from '../privacy/retention.js';
 import { sendPage, servePages } from './render.js';
 
 const PAGES = [
@@ -26,7 +26,7 @@ export async function pageRoutes(app) {
         rules: COMMUNITY_RULES,
         deletionEffects: Object.values(DELETION_EFFECTS),
         daysUntilPurge: DAYS_UNTIL_PURGE,
-        sessionIdleDays: IDLE_DAYS,
+        keptDays: KEPT_DAYS,
         reportersToHide: REPORTERS_TO_HIDE_A_COMMENT,
     };
 

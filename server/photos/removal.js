@@ -1,5 +1,6 @@
 import { sql } from '../database/sql.js';
-import { DAY_MS } from '../time.js';
+import { KEPT_DAYS } from '../privacy/retention.js';
+import { daysAgo } from '../time.js';
 
 const BATCH_SIZE = 500;
 
@@ -20,7 +21,7 @@ export async function removeAbandonedUploads(db) {
     const { ids } = await db.one(sql`
         select array(
             select id from photos p
-            where created_at <= ${new Date(db.now() - DAY_MS)} and ${IS_UNATTACHED}
+            where created_at <= ${daysAgo(db, KEPT_DAYS.unattachedPhoto)} and ${IS_UNATTACHED}
         ) as ids`);
     for (let start = 0; start < ids.length; start += BATCH_SIZE) {
         await db.transaction((tx) => removeUnattached(tx, ids.slice(start, start + BATCH_SIZE)));

@@ -1,4 +1,5 @@
 // What a person gets of each table: what they did, and of the rest only what the app shows them.
+// A refusal is the other person's doing, so a declined request is given as it was made.
 import { canSee, isInsider, knownPlace } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { NEEDS_ANSWER, SENDER_WAITS } from '../friends/status.js';
@@ -69,7 +70,8 @@ export const EXPORT_SECTIONS = {
         select id, distance_m, ascent_m, segments, created_at from tracks
         where owner_id = ${me} order by created_at`,
     participations: (me) => sql`
-        select p.activity_id, ${knownActivity(me, sql`p.activity_id`)} as activity, p.status,
+        select p.activity_id, ${knownActivity(me, sql`p.activity_id`)} as activity,
+            case p.status when 'declined' then 'requested' else p.status end as status,
             p.joined_at, p.is_cohost, p.message, p.attended,
             (
                 select g.label from pace_groups g join activities a on a.id = g.activity_id

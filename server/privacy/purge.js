@@ -2,7 +2,8 @@
 import { splitMentions } from '@turnout/rules/mentions.js';
 import { DAYS_UNTIL_PURGE } from '@turnout/rules/privacy.js';
 import { sql } from '../database/sql.js';
-import { DAY_MS } from '../time.js';
+import { withdrawReports } from '../reports/resolve.js';
+import { daysAgo } from '../time.js';
 
 // Each batch reads through the notifications once.
 const BATCH_SIZE = 200;
@@ -30,6 +31,7 @@ async function purge(tx, userIds) {
         union select id from comments where author_id = any(${userIds})
         union select id from comments where activity_id in (${hosted})`;
     await eraseMentions(tx, userIds);
+    await withdrawReports(tx, userIds);
     await tx.run(sql`delete from hides where target_id in (${erased})`);
     await tx.run(sql`
         delete from notifications
@@ -43,7 +45,7 @@ export async function purgeDeletedAccounts(db) {
     const { ids } = await db.one(sql`
         select array(
             select id from users
-            where deletion_requested_at <= ${new Date(db.now() - DAYS_UNTIL_PURGE * DAY_MS)}
+            where deletion_requested_at <= ${daysAgo(db, DAYS_UNTIL_PURGE)}
             limit ${BATCH_SIZE}
         ) as ids`);
     if (ids.length === 0) return;

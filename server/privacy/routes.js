@@ -1,4 +1,4 @@
-import { notification, notificationSettings } from '@turnout/rules/notifications.js';
+import { notification } from '@turnout/rules/notifications.js';
 import { account } from '@turnout/rules/people.js';
 import { EXPORT_FILE_NAME } from '@turnout/rules/privacy.js';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ const personalData = z.object({
     exportedAt: z.date(),
     profile: account,
     ...Object.fromEntries(Object.keys(EXPORT_SECTIONS).map((section) => [section, rows])),
-    notificationSettings,
+    mutedNotifications: z.array(z.string()),
     notifications: z.array(notification),
 });
 

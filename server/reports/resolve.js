@@ -46,3 +46,15 @@ export function resolveReports(tx, target, status, { reportId } = {}) {
             where ${isAbout(target)} and ${which} and r.status <> 'actioned'`),
     );
 }
+
+/** Drops these people's open reports, so that no comment stays hidden with nothing to review. */
+export async function withdrawReports(tx, reporterIds) {
+    const reports = await tx.many(sql`
+        select id, target_type, target_id from reports
+        where reporter_id = any(${reporterIds}) and status = 'open' order by target_id`);
+    for (const report of reports) {
+        await changeReports(tx, report, () =>
+            tx.run(sql`delete from reports where id = ${report.id}`),
+        );
+    }
+}

@@ -1,7 +1,7 @@
 import { addDays } from '@turnout/rules/series.js';
 import { sql } from '../database/sql.js';
 import { notify } from '../notifications/notify.js';
-import { toLocal } from './localTimes.js';
+import { toLocal } from '../time.js';
 
 // The last date can be six days before the end date, so this leaves the host at least four.
 const NOTICE_DAYS = 10;

@@ -6,8 +6,9 @@ import { sql } from '../database/sql.js';
 import { conflict, forbidden, invalid } from '../http/errors.js';
 import { copyPaceGroups } from '../participation/paceGroups.js';
 import { setActivityPhotos } from '../photos/attachments.js';
+import { toLocal } from '../time.js';
 import { accessSeries } from './dates.js';
-import { toLocal, weeklyStarts } from './localTimes.js';
+import { weeklyStarts } from './localTimes.js';
 import { lockSeries } from './scope.js';
 
 /** Adds dates like the latest one that was not edited on its own. */

@@ -1,19 +1,7 @@
-// A series lives in local dates and clock times. These turn them into instants and back.
+// A series lives in local dates and clock times. These give its dates their starts.
 import { addDays, weeklyDates } from '@turnout/rules/series.js';
 import { Temporal } from 'temporal-polyfill';
-
-export function toLocal(instant, timeZone) {
-    const local = Temporal.Instant.fromEpochMilliseconds(instant.getTime()).toZonedDateTimeISO(
-        timeZone,
-    );
-    return { date: local.toPlainDate().toString(), clockTime: local.toPlainTime().toString() };
-}
-
-/** Temporal's default is RFC 5545's: a repeated time is the first, and a skipped one moves on. */
-function toInstant(date, { clockTime, timeZone }) {
-    const local = Temporal.PlainDate.from(date).toZonedDateTime({ timeZone, plainTime: clockTime });
-    return new Date(local.epochMilliseconds);
-}
+import { toInstant, toLocal } from '../time.js';
 
 /** The starts of a series from `firstDate` on. */
 export function weeklyStarts(firstDate, series) {

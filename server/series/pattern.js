@@ -1,7 +1,8 @@
 import { addDays, untilDateProblem, weekdayOf } from '@turnout/rules/series.js';
 import { assignments, newRow, sql } from '../database/sql.js';
 import { invalid } from '../http/errors.js';
-import { toLocal, weeklyStarts } from './localTimes.js';
+import { toLocal } from '../time.js';
+import { weeklyStarts } from './localTimes.js';
 
 /** Stores a new activity's weekly pattern, and returns its id and the starts of its dates. */
 export async function startSeries(tx, { hostId, startAt, timeZone }, recurrence) {

@@ -25,9 +25,9 @@ async function takeDownActivity(tx, activityId) {
     await cancelActivities(tx, taken);
 }
 
-async function action(tx, report, suspendsAuthor) {
-    const { targetType, targetId, reportedUserId } = report;
-    if (targetType === 'user' || suspendsAuthor) await suspend(tx, reportedUserId);
+async function action(tx, report) {
+    const { targetType, targetId } = report;
+    if (targetType === 'user') await suspend(tx, targetId);
     if (targetType === 'group') await removeGroup(tx, targetId);
     if (targetType === 'activity') await takeDownActivity(tx, targetId);
     await resolveReports(tx, report, 'actioned');
@@ -39,11 +39,13 @@ async function action(tx, report, suspendsAuthor) {
  */
 export async function decideReport(tx, reportId, { status, suspendsAuthor, wholeTarget }) {
     const report = found(await tx.one(sql`select * from reports where id = ${reportId}`));
+    // Also where a host or moderator has actioned it already, by removing the comment.
+    if (status === 'actioned' && suspendsAuthor) await suspend(tx, report.reportedUserId);
     if (report.status === status) return;
     if (report.status === 'actioned')
         throw conflict('actioned', 'This report was already actioned');
 
-    if (status === 'actioned') await action(tx, report, suspendsAuthor);
+    if (status === 'actioned') await action(tx, report);
     else if (wholeTarget) await resolveReports(tx, report, status);
     await resolveReports(tx, report, status, { reportId });
 }

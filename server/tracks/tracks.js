@@ -1,6 +1,8 @@
 import { accessAsInsider } from '../activities/insiders.js';
 import { newRow, sql } from '../database/sql.js';
 import { found, invalid } from '../http/errors.js';
+import { KEPT_DAYS } from '../privacy/retention.js';
+import { daysAgo } from '../time.js';
 import { elevationProfile, measure, thin } from './measure.js';
 import { readGpx } from './readGpx.js';
 import { trimEnds } from './trim.js';
@@ -54,10 +56,9 @@ export function forDrawing({ segments, ...track }) {
     };
 }
 
-/** A week leaves time to finish a draft. */
 export async function removeUnattachedTracks(db) {
     await db.run(sql`
         delete from tracks
-        where created_at < ${db.now()}::timestamptz - interval '7 days'
+        where created_at < ${daysAgo(db, KEPT_DAYS.unattachedTrack)}
             and not exists (select from activities where route_id = tracks.id)`);
 }

@@ -12,7 +12,7 @@ const contactPage = async (contact) =>
 
 for (const [path, expected] of [
     ['/rules', COMMUNITY_RULES.map(({ detail }) => detail)],
-    ['/privacy', ['erased after 14 days', '90 days without use']],
+    ['/privacy', ['erased after 14 days', '90 days without use', '180 days', 'About 7 days']],
     ['/delete-account', ['Delete account', 'Your groups pass on']],
     ['/contact', ['have not given a contact address']],
 ]) {

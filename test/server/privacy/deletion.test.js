@@ -6,7 +6,7 @@ import { comment, threadOf } from '../../support/comments.js';
 import { appointModerator, createGroup, groupPath } from '../../support/groups.js';
 import { befriend, noticesOf, signIn, signUp, signUpMany } from '../../support/people.js';
 import { photoStatus, uploadPhoto } from '../../support/photos.js';
-import { purge } from '../../support/reports.js';
+import { purge, report } from '../../support/reports.js';
 import { enrol, participantIds, pathOf } from '../../support/seats.js';
 import { postSeries } from '../../support/series.js';
 import { startTestServer } from '../../support/server.js';
@@ -134,4 +134,17 @@ test('an account can be exported and deleted before it has a profile', async () 
     assert.equal((await newcomer.get('/me/export')).profile.isNew, true);
     await newcomer.delete('/me');
     await assert.rejects(newcomer.get('/me'), { status: 401 });
+});
+
+test('a comment does not stay hidden once the reports that hid it are purged', async () => {
+    const [host, ...reporters] = await signUpMany(server, 4);
+    const run = await postActivity(host);
+    const remark = await comment(host, run, 'Bring water');
+    for (const reporter of reporters) await report(reporter, 'comment', remark);
+    for (const reporter of reporters) await reporter.delete('/me');
+    assert.deepEqual(await threadOf(host, run), []);
+
+    await purge(server);
+
+    assert.deepEqual(await threadOf(host, run), ['Bring water']);
 });

@@ -52,3 +52,14 @@ test('it comes as a file that no cache keeps, and holds no token', async () => {
     assert.deepEqual(Object.keys(body.sessions[0]), ['lastUsedAt']);
     assert.doesNotMatch(JSON.stringify(body), /token|hash/i);
 });
+
+test("a host's decline leaves no mark either", async () => {
+    const [host, asker] = await signUpMany(server, 2);
+    const hike = await postActivity(host, { needsApproval: true });
+    await asker.post(pathOf(hike, 'join'));
+    const before = await exportOf(asker);
+
+    await host.post(pathOf(hike, 'participants', asker.id, 'decline'));
+
+    assert.deepEqual(await exportOf(asker), before);
+});

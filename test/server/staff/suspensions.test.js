@@ -100,3 +100,14 @@ test('staff can delete a suspended account, and lifting does not bring it back',
     await assert.rejects(reporter.get(pathOf(activity)), { status: 404 });
     assert.equal((await signIn(server, offender.subject)).isNew, true);
 });
+
+test('an author can still be suspended after the host has removed their comment', async () => {
+    const [host, author] = await signUpMany(server, 2);
+    const rude = await comment(author, await postActivity(host), 'Something rude');
+    const filed = await report(reporter, 'comment', rude);
+    await host.delete(`/comments/${rude.id}`);
+
+    await decide(staff, filed, 'actioned', { suspendsAuthor: true });
+
+    await assertSuspended(author);
+});
