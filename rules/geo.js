@@ -5,9 +5,16 @@ export const EARTH_RADIUS_KM = 6371;
 /** How far suggestions and notices of friends' activities reach. */
 export const NEARBY_KM = 50;
 
+// PostgreSQL fails on arithmetic that underflows, as squaring 1e-200 does.
+const dropDust = (value) => (Math.abs(value) < 1e-12 ? 0 : value);
+
 const degrees = (name, limit) => {
     const message = `${name} must be between -${limit} and ${limit}`;
-    return z.number('Pick a place on the map').min(-limit, message).max(limit, message);
+    return z
+        .number('Pick a place on the map')
+        .min(-limit, message)
+        .max(limit, message)
+        .overwrite(dropDust);
 };
 
 export const latitude = degrees('Latitude', 90);

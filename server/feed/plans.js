@@ -2,8 +2,6 @@ import { LATEST_FIRST, listActivities, SOONEST_FIRST } from '../activities/view.
 import { canSee } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 
-const ENDS_AT = sql`a.start_at + make_interval(mins => a.duration_min)`;
-
 /** What the viewer hosts, goes to, waits for, asked to join or is invited to, at any distance. */
 export function listPlans(db, viewer, query) {
     const upcoming = query.when === 'upcoming';
@@ -13,7 +11,7 @@ export function listPlans(db, viewer, query) {
             a.id in (
                 select activity_id from participations
                 where user_id = ${viewer.id} and status = any(${statuses}))
-            and (${ENDS_AT} > ${db.now()}) = ${upcoming}`,
+            and (ends_at(a.start_at, a.duration_min) > ${db.now()}) = ${upcoming}`,
         order: upcoming ? SOONEST_FIRST : LATEST_FIRST,
         // A seat that someone holds stays in their plans even if they hid the activity or its host.
         rule: canSee,

@@ -116,3 +116,10 @@ test('pins count the activities at one spot, and a box lists them', async () => 
         idsOf(together),
     );
 });
+
+test('a coordinate too small to square is zero', async () => {
+    const [host] = await neighbours(1);
+    await postActivity(host, { lat: 1e-200, lng: 5e-324 });
+    const [{ lat, lng, distanceKm }] = await host.list('/activities', { lat: 5e-324, lng: 0 });
+    assert.deepEqual([lat, lng, distanceKm], [0, 0, 0]);
+});
