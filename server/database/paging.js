@@ -6,7 +6,7 @@ import { join, raw, sql } from './sql.js';
 
 const KEY_TYPES = {
     uuid: id,
-    timestamptz: instant,
+    timestamptz: instant.transform((value) => new Date(value)),
     bigint: z.int(),
     float8: z.number(),
     text: text({ min: 0, max: 400 }),
