@@ -5,12 +5,14 @@ import { formatLength } from './distances';
 import { plural } from './words';
 
 const FEW_SEATS = 2;
+const CLOSE_KM = 0.1;
 
 export const hostName = ({ host }) => host?.displayName ?? 'Former member';
 
 export function describeDistance({ distanceKm, approximate }) {
     if (distanceKm === null) return null;
-    return `${approximate ? 'About ' : ''}${formatLength(distanceKm)}`;
+    if (distanceKm < CLOSE_KM) return 'Close by';
+    return `${approximate ? 'About ' : ''}${formatLength(distanceKm)} away`;
 }
 
 /** "3/4 going", or "12 went". */

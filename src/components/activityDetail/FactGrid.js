@@ -14,7 +14,6 @@ import { FactTile } from './FactTile';
 export function FactGrid({ activity }) {
     const openPlace = useOpenPlace(activity);
     const { startAt, durationMin, approximate } = activity;
-    const distance = describeDistance(activity);
     const pace = PACE_LEVELS[activity.paceLevel];
     return (
         <View style={styles.grid}>
@@ -28,7 +27,7 @@ export function FactGrid({ activity }) {
                 icon="location-outline"
                 name="Where"
                 value={approximate ? 'Approximate area' : activity.placeLabel}
-                detail={distance && `${distance} away`}
+                detail={describeDistance(activity)}
                 onPress={approximate ? undefined : openPlace}
             />
             <FactTile icon={pace.icon} name="Pace" value={pace.label} detail={activity.paceText} />

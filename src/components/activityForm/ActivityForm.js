@@ -49,7 +49,11 @@ export function ActivityForm({ form, activity, saving, notice }) {
                         <PaceSection control={control} />
                         <WhoSection control={control} activity={activity} />
                         <DetailsSection control={control} />
-                        <MoreOptions control={control} activity={activity} />
+                        <MoreOptions
+                            control={control}
+                            activity={activity}
+                            onUnfold={(y) => scrollView.current.scrollTo({ y })}
+                        />
                     </FaultyFieldsContext>
                 </View>
             </Screen>

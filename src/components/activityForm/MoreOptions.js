@@ -1,5 +1,5 @@
 import { DISTANCE_SPORTS } from '@turnout/rules/sports.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -10,8 +10,11 @@ import { SwitchField } from '../common/SwitchField';
 import { PaceGroupsField } from '../participation/PaceGroupsField';
 import { RouteField } from '../tracks/RouteField';
 
-/** What organisers need and most people don't. It starts open where any of it is in use. */
-export function MoreOptions({ control, activity }) {
+/**
+ * What organisers need and most people don't. It starts open where any of it is in use.
+ * @param {(top: number) => void} props.onUnfold Called once a press has opened it.
+ */
+export function MoreOptions({ control, activity, onUnfold }) {
     const { defaultValues, errors } = useFormState({ control, name: ['paceGroups', 'routeId'] });
     const { needsApproval, paceGroups, routeId } = defaultValues;
     const [unfolded, setUnfolded] = useState(
@@ -21,8 +24,18 @@ export function MoreOptions({ control, activity }) {
     const mustShow = Boolean(errors.paceGroups ?? errors.routeId);
     if (mustShow && !unfolded) setUnfolded(true);
 
+    const opening = useRef(false);
+    function toggle() {
+        opening.current = !unfolded;
+        setUnfolded(!unfolded);
+    }
+    function handleLayout({ nativeEvent }) {
+        if (opening.current) onUnfold(nativeEvent.layout.y);
+        opening.current = false;
+    }
+
     return (
-        <Card flush>
+        <Card flush onLayout={handleLayout}>
             <MenuRow
                 icon="options-outline"
                 label="More options"
@@ -31,7 +44,7 @@ export function MoreOptions({ control, activity }) {
                 right={
                     <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="quiet" />
                 }
-                onPress={() => setUnfolded(!unfolded)}
+                onPress={toggle}
             />
             {unfolded && (
                 <View style={styles.fields}>

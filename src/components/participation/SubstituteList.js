@@ -41,7 +41,7 @@ export function SubstituteList({ activity }) {
                 title: 'Nobody to suggest',
                 message: 'Past partners and friends who like this sport show up here.',
                 action: {
-                    label: 'Invite other friends',
+                    label: 'Invite friends',
                     onPress: () => navigation.navigate('Invite', params),
                 },
             }}
