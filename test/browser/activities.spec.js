@@ -2,11 +2,8 @@ import { addDays } from '@turnout/rules/series.js';
 import { postActivity } from '../support/activities.js';
 import { datesOf, postSeries } from '../support/series.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
+import { answer, button, field, heading } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByLabel(name, { exact: true });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const answer = (page, name) => button(page.getByRole('alertdialog'), name).click();
 const dropPin = (page) =>
     page.getByRole('group', { name: 'Meeting point map' }).click({ position: { x: 90, y: 70 } });
 
@@ -75,6 +72,8 @@ test('a draft outlasts an error, closing the app and a failed post', async ({
 }) => {
     const host = await newPerson();
     const page = await openApp(host, { path: '/activities/new' });
+    await field(page, 'Sport').selectOption('padel');
+    await expect(field(page, 'Capacity')).toHaveValue('4');
     await field(page, 'Sport').selectOption('cycling');
     await expect(field(page, 'Title')).toHaveValue(/day ride$/);
     await field(page, 'Title').fill('Hill repeats');
@@ -100,7 +99,7 @@ test('a draft outlasts an error, closing the app and a failed post', async ({
     await button(page, 'Retry').click();
     await expect(heading(page, 'Hill repeats')).toBeVisible();
     expect(await host.list('/me/plans')).toMatchObject([
-        { sport: 'hike', description: 'Bring water' },
+        { sport: 'hike', description: 'Bring water', capacity: null },
     ]);
 
     await page.goto('/activities/new');

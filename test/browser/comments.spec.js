@@ -3,8 +3,8 @@ import { comment, threadOf } from '../support/comments.js';
 import { befriend, noticesOf } from '../support/people.js';
 import { enrol, pathOf } from '../support/seats.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const comments = (page) => page.getByRole('article');
 
 test('Acceptance 6: Mention', async ({ newPerson, openApp }) => {

@@ -1,7 +1,6 @@
 import { downloadPhoto, photoStatus, picture } from '../support/photos.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/locators.js';
 
 async function pick(page, label, buffers) {
     const chooser = page.waitForEvent('filechooser');
