@@ -1,21 +1,12 @@
 import { test as base, expect } from '@playwright/test';
-import { TOKEN_KEY } from '../../../dev/browserTokenStore.js';
 import { signUp } from '../../support/people.js';
+import { newDevice } from './device.js';
 import { watchForFaults } from './faults.js';
 
 export { expect };
 export { expectAccessible, screenshot } from './looks.js';
 
 let areasTaken = 0;
-
-function deviceStorage(person, location) {
-    const answer =
-        typeof location === 'string' ? { status: location } : { status: 'found', point: location };
-    return [
-        { name: 'turnout.dev.location', value: JSON.stringify(answer) },
-        ...(person ? [{ name: TOKEN_KEY, value: person.token }] : []),
-    ];
-}
 
 export const test = base.extend({
     /** `{ url, appUrl, databaseUrl, adminToken }`, shared by every test of the run. */
@@ -39,30 +30,15 @@ export const test = base.extend({
         const contexts = [];
         const faults = [];
 
-        await provide(
-            async (person, { path = '/', location = area, banners = false, ...options } = {}) => {
-                const localStorage = deviceStorage(person, location);
-                const context = await browser.newContext({
-                    baseURL: server.appUrl,
-                    storageState: {
-                        cookies: [],
-                        origins: [{ origin: server.appUrl, localStorage }],
-                    },
-                    ...options,
-                });
-                contexts.push(context);
-                watchForFaults(context, faults);
-                await context.addInitScript(
-                    (url) => (globalThis.TURNOUT_API_URL = url),
-                    server.url,
-                );
-                if (!banners)
-                    await context.addInitScript(() => (globalThis.TURNOUT_NO_PUSH = true));
-                const page = await context.newPage();
-                await page.goto(path);
-                return page;
-            },
-        );
+        await provide(async (person, { path = '/', ...options } = {}) => {
+            const device = { token: person?.token, location: area, ...options };
+            const context = await newDevice(browser, server, device);
+            contexts.push(context);
+            watchForFaults(context, faults);
+            const page = await context.newPage();
+            await page.goto(path);
+            return page;
+        });
 
         await Promise.all(contexts.map((context) => context.close()));
         expect(faults, 'errors, warnings and outside requests').toEqual([]);

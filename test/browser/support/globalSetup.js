@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import sirv from 'sirv';
-import { exportApp } from '../../../dev/expo.js';
 import { createThrowawayDatabase } from '../../support/database.js';
 import { spawnServer } from '../../support/serverProcess.js';
+import { serveApp } from './site.js';
 
 /** Builds and serves the app, and starts the server on a database of its own, once for the run. */
 export default async function globalSetup() {
@@ -14,12 +11,8 @@ export default async function globalSetup() {
     }
 
     try {
-        const build = await exportApp('dev', ['--platform', 'web']);
-        undoSteps.push(build.remove);
-
-        const site = createServer(sirv(build.folder, { single: true })).listen(0, '127.0.0.1');
-        await once(site, 'listening');
-        undoSteps.push(() => site.close());
+        const site = await serveApp();
+        undoSteps.push(site.stop);
 
         const database = await createThrowawayDatabase();
         undoSteps.push(database.drop);
@@ -33,7 +26,7 @@ export default async function globalSetup() {
         // Workers are other processes, and the environment is how Playwright reaches them.
         process.env.TURNOUT_TEST_SERVER = JSON.stringify({
             url: server.url,
-            appUrl: `http://127.0.0.1:${site.address().port}`,
+            appUrl: site.url,
             databaseUrl: database.url,
             adminToken,
         });
