@@ -1,22 +1,30 @@
+import { matchQuery, noop } from '@tanstack/react-query';
+import { firstPages } from '../utils/queries';
 import { queryKeys } from './queryKeys';
 
-function listsHolding(queryClient, id) {
-    return queryClient
-        .getQueryCache()
-        .findAll({ queryKey: queryKeys.activityLists })
-        .flatMap((list) => {
-            const items = list.state.data?.pages.flatMap((page) => page.items);
-            const activity = items?.find((item) => item.id === id);
-            return activity ? [{ list, activity }] : [];
-        });
+const LONG_FEED_PAGES = 5;
+
+function activityLists(queryClient) {
+    return queryClient.getQueryCache().findAll({ queryKey: queryKeys.activityLists });
 }
 
-// Unlike setQueryData, this leaves the list as stale as it was: only one of its rows is fresh.
+function findIn(list, id) {
+    return list.state.data?.pages.flatMap((page) => page.items).find((item) => item.id === id);
+}
+
 function editLists(queryClient, id, editItems) {
-    for (const { list } of listsHolding(queryClient, id)) {
+    function edit(list) {
+        if (!findIn(list, id)) return;
         const { data } = list.state;
         const pages = data.pages.map((page) => ({ ...page, items: editItems(page.items) }));
+        // Unlike setQueryData, this leaves the list as stale as it was: only one row is fresh.
         list.setState({ data: { ...data, pages } });
+    }
+
+    for (const list of activityLists(queryClient)) {
+        edit(list);
+        // A load under way began before the change, and will put the old row back.
+        list.promise?.then(() => edit(list), noop);
     }
 }
 
@@ -37,6 +45,26 @@ export function unlistActivity(queryClient, id) {
 
 /** The newest copy of an activity in any cached list, for its screen to show while it loads. */
 export function findListedActivity(queryClient, id) {
-    const newestFirst = (a, b) => b.list.state.dataUpdatedAt - a.list.state.dataUpdatedAt;
-    return listsHolding(queryClient, id).sort(newestFirst)[0]?.activity;
+    return activityLists(queryClient)
+        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .map((list) => findIn(list, id))
+        .find(Boolean);
+}
+
+/** Whether a query is a Feed scrolled so far that a refresh, at a request a page, costs too much. */
+export function isLongFeed(query) {
+    return (
+        matchQuery({ queryKey: queryKeys.feed }, query) &&
+        query.state.data?.pages.length > LONG_FEED_PAGES
+    );
+}
+
+/** Cuts each long Feed back to its first page, and refreshes that. */
+export function shortenLongFeeds(queryClient) {
+    for (const feed of activityLists(queryClient).filter(isLongFeed)) {
+        // A page that is still on its way would bring the others back.
+        feed.cancel({ revert: true });
+        feed.setState({ data: firstPages(feed.state.data, 1) });
+        queryClient.invalidateQueries({ queryKey: feed.queryKey });
+    }
 }

@@ -17,6 +17,7 @@ export function NearbyActivities({ onCreate }) {
                 key={`${sport} ${radius} ${date}`}
                 underButton
                 list={list}
+                onStartReached={list.catchUp}
                 empty={{
                     icon: 'run-fast',
                     title: 'No activities nearby yet',

@@ -1,5 +1,6 @@
 import { partialMatchKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { isLongFeed } from '../../services/activityCache';
 
 const GATHER_MS = 250;
 
@@ -10,7 +11,9 @@ function createRefresher(queryClient) {
     async function flush() {
         const keys = waiting;
         waiting = [];
-        const predicate = ({ queryKey }) => keys.some((key) => partialMatchKey(queryKey, key));
+        // A long Feed catches up when the person is back at its top.
+        const predicate = (query) =>
+            !isLongFeed(query) && keys.some((key) => partialMatchKey(query.queryKey, key));
         // A fetch under way may have read before the event, so it finishes and then runs again.
         await queryClient.refetchQueries(
             { predicate, fetchStatus: 'fetching' },

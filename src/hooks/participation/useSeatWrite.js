@@ -17,8 +17,6 @@ export function useSeatWrite({ onSuccess, ...options }) {
         const { distanceKm } =
             queryClient.getQueryData(queryKeys.activity(activity.id)) ?? activity;
         storeActivity(queryClient, { ...activity, distanceKm });
-        // A list that is loading now may have been read before the change.
-        refreshLists({ fetchStatus: 'fetching' });
         refreshLists({ queryKey: queryKeys.plans });
     }
 
