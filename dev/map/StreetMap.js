@@ -10,7 +10,7 @@ import { PALETTES } from './cartography';
 import { Disc } from './Disc';
 import { Ground } from './Ground';
 import { MapMargins } from './MapMargins';
-import { fromScreen, panBy, toPoint, toView, visibleBox, zoomBy } from './projection';
+import { fromScreen, panBy, toPoint, visibleBox, zoomBy } from './projection';
 import { StreetPins } from './StreetPins';
 import { useMapView } from './useMapView';
 
@@ -106,7 +106,7 @@ export function StreetMap({ tiles, size, onPress, onPinsPress, onSettle, ...draw
                             frame={frame}
                             disabled={dragging}
                             onPinsPress={onPinsPress}
-                            onZoomIn={(closer) => glideTo(toView(closer))}
+                            onZoomIn={glideTo}
                         />
                     )}
                     {marker && (

@@ -1,16 +1,11 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useMemo } from 'react';
 import Supercluster from 'supercluster';
-import { AppText } from '../../src/components/common/AppText';
-import { Icon } from '../../src/components/common/Icon';
-import { Tappable } from '../../src/components/common/Tappable';
-import { CLUSTER_RADIUS, PIN, ZOOM } from '../../src/constants/map';
-import { SPORTS } from '../../src/constants/sports';
-import { radius, TOUCH_TARGET } from '../../src/constants/theme';
-import { useAppTheme } from '../../src/hooks/useAppTheme';
+import { CLUSTER_RADIUS, ZOOM } from '../../src/constants/map';
+import { TOUCH_TARGET } from '../../src/constants/theme';
 import { toFeature } from '../../src/utils/mapGeometry';
 import { Anchored } from './Anchored';
-import { visibleBox } from './projection';
+import { PinButton } from './PinButton';
+import { toScreen, toView, toWorld } from './projection';
 
 const CLUSTERING = {
     radius: CLUSTER_RADIUS,
@@ -20,72 +15,47 @@ const CLUSTERING = {
         sum.count += count;
     },
 };
+const WHOLE_WORLD = [-180, -90, 180, 90];
 
-export function StreetPins({ pins, frame, disabled, onPinsPress, onZoomIn }) {
-    const { colors } = useAppTheme();
-    const index = useMemo(() => new Supercluster(CLUSTERING).load(pins.map(toFeature)), [pins]);
-
-    function openCluster(id, center) {
-        const zoom = index.getClusterExpansionZoom(id);
-        if (zoom <= ZOOM.closest) onZoomIn({ center, zoom });
-        else onPinsPress(index.getLeaves(id, Infinity).map((leaf) => leaf.properties));
-    }
-
-    const box = visibleBox({
-        ...frame,
-        width: frame.width + TOUCH_TARGET,
-        height: frame.height + TOUCH_TARGET,
-    });
-
-    return index.getClusters(box, Math.floor(frame.zoom)).map(({ geometry, properties }) => {
-        const { id, sport, count, cluster, cluster_id: clusterId } = properties;
-        const [lng, lat] = geometry.coordinates;
-        const isOne = count === 1;
-        const paint = isOne
-            ? { backgroundColor: SPORTS[sport].color, borderColor: colors.onGradient }
-            : { backgroundColor: colors.card, borderColor: colors.brand };
-        return (
-            <Anchored key={id ?? clusterId} point={{ lat, lng }} frame={frame}>
-                <Tappable
-                    label={isOne ? `${SPORTS[sport].label} pin` : `${count} activities here`}
-                    onPress={() => {
-                        if (disabled) return;
-                        if (cluster) openCluster(clusterId, { lat, lng });
-                        else onPinsPress([properties]);
-                    }}
-                    style={styles.target}
-                >
-                    <View style={[styles.disc, paint]}>
-                        {isOne ? (
-                            <Icon name={SPORTS[sport].icon} size={PIN.iconSize} tone="onGradient" />
-                        ) : (
-                            <AppText
-                                variant={count < 1000 ? 'label' : 'tag'}
-                                tone="onTint"
-                                allowFontScaling={false}
-                            >
-                                {count}
-                            </AppText>
-                        )}
-                    </View>
-                </Tappable>
-            </Anchored>
-        );
-    });
+function pointOf({ geometry }) {
+    const [lng, lat] = geometry.coordinates;
+    return { lat, lng };
 }
 
-const styles = StyleSheet.create({
-    target: {
-        width: TOUCH_TARGET,
-        height: TOUCH_TARGET,
-        padding: TOUCH_TARGET / 2 - PIN.radius - PIN.ring,
-    },
-    disc: {
-        flex: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radius.pill,
-        borderWidth: PIN.ring,
-        boxShadow: '0px 1px 4px rgba(0, 0, 0, 0.3)',
-    },
-});
+function isInSight(point, frame) {
+    const { x, y } = toScreen(toWorld(point), frame);
+    return Math.min(x, y, frame.width - x, frame.height - y) > -TOUCH_TARGET / 2;
+}
+
+export function StreetPins({ pins, frame, disabled, onPinsPress, onZoomIn }) {
+    const index = useMemo(() => new Supercluster(CLUSTERING).load(pins.map(toFeature)), [pins]);
+    const level = Math.floor(frame.zoom);
+    const features = useMemo(() => index.getClusters(WHOLE_WORLD, level), [index, level]);
+
+    const press = useCallback(
+        (feature) => {
+            if (disabled) return;
+            const { cluster, cluster_id: id } = feature.properties;
+            if (!cluster) {
+                onPinsPress([feature.properties]);
+                return;
+            }
+            const zoom = index.getClusterExpansionZoom(id);
+            if (zoom <= ZOOM.closest) onZoomIn(toView({ center: pointOf(feature), zoom }));
+            else onPinsPress(index.getLeaves(id, Infinity).map((leaf) => leaf.properties));
+        },
+        [index, disabled, onPinsPress, onZoomIn],
+    );
+
+    return features
+        .filter((feature) => isInSight(pointOf(feature), frame))
+        .map((feature) => (
+            <Anchored
+                key={feature.properties.id ?? feature.id}
+                point={pointOf(feature)}
+                frame={frame}
+            >
+                <PinButton feature={feature} onPress={press} />
+            </Anchored>
+        ));
+}

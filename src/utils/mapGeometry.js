@@ -27,6 +27,11 @@ export function boxOnGlobe([west, south, east, north]) {
     return [wrapLongitude(west), south, wrapLongitude(east), north];
 }
 
+export function middleOfBox([west, south, east, north]) {
+    const width = east - west + (west > east ? 360 : 0);
+    return { lat: (south + north) / 2, lng: wrapLongitude(west + width / 2) };
+}
+
 /** The box that holds every activity these pins stand for: their spots, or their grid cells. */
 export function boxAroundPins(pins, cellDegrees) {
     const span = (values, limit) => {

@@ -9,7 +9,8 @@ import { CoordinatesCard } from './CoordinatesCard';
  * @typedef {{ lat: number, lng: number }} Point
  * @typedef {Point & { id: string, sport: string, count: number }} Pin Stands for `count` activities.
  * @typedef {object} MapCanvasProps
- * @property {{ center: Point, zoom: number }} camera The view moves whenever this is a new object.
+ * @property {{ center: Point, zoom?: number }} camera The view moves whenever this is a new object,
+ * and keeps its zoom unless given one.
  * @property {Pin[]} [pins] Clustered, with their counts summed. Pressing a cluster zooms into it.
  * @property {Point & { sport?: string }} [marker] The one place that stands out.
  * @property {Point & { radiusKm: number }} [area] A place that is only roughly known.

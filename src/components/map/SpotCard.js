@@ -6,14 +6,21 @@ import { InlineNotice } from '../common/InlineNotice';
 import { Skeleton } from '../common/Skeleton';
 import { LoadNotice } from './LoadNotice';
 
-/** The card of a pressed pin, over the foot of the map. */
-export function SpotCard({ spot, onHeight }) {
+/** The card of a pressed pin, over the foot of the map. `onCover` gets how much it hides. */
+export function SpotCard({ spot, onCover }) {
     const list = useSpotActivities(spot);
     const activity = list.items.find(({ id }) => id === spot.id);
+
+    function measure({ nativeEvent }) {
+        const { y, height } = nativeEvent.layout;
+        // A browser gives a covered screen no size.
+        if (height > 0) onCover({ height, share: height / (y + height) });
+    }
+
     return (
         <ScrollView
             alwaysBounceVertical={false}
-            onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+            onLayout={measure}
             style={styles.tray}
             contentContainerStyle={styles.content}
         >

@@ -3,8 +3,11 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ZOOM } from '../../constants/map';
 import { TOUCH_TARGET } from '../../constants/theme';
-import { zoomToFit } from '../../utils/mapGeometry';
+import { middleOfBox, zoomToFit } from '../../utils/mapGeometry';
 import { useOrigin } from './useOrigin';
+
+// As a share of the map's height.
+const CARD_CLEARANCE = 0.08;
 
 /** The Map tab's camera. It starts on the origin, and returns there when the origin moves. */
 export function useMapCamera() {
@@ -21,5 +24,14 @@ export function useMapCamera() {
         setCamera({ center, zoom: zoomToFit(center, reachKm, room) });
     }
 
-    return { camera, recentre, showAll };
+    /** Slides the view in `box` to lift a point clear of a card over that share of its height. */
+    function uncover(point, box, coveredShare) {
+        const [, south, , north] = box;
+        const lowestClear = south + (coveredShare + CARD_CLEARANCE) * (north - south);
+        if (point.lat >= lowestClear) return;
+        const { lat, lng } = middleOfBox(box);
+        setCamera({ center: { lat: lat - (lowestClear - point.lat), lng } });
+    }
+
+    return { camera, recentre, showAll, uncover };
 }

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { boxAroundPins } from '../../utils/mapGeometry';
 import { useFeedFilters } from '../feed/useFeedFilters';
 
 /** The pressed pins, as one pin with the `box` they cover. New filters or Android's back clear it. */
-export function useSelectedSpot() {
+export function useSelectedSpot(cellDegrees) {
     const { filters } = useFeedFilters();
     const [selection, setSelection] = useState(null);
     const spot = selection?.filters === filters ? selection.spot : null;
@@ -20,13 +20,16 @@ export function useSelectedSpot() {
         return () => subscription.remove();
     }, [catchesBack]);
 
-    function select(pins, cellDegrees) {
-        const count = pins.reduce((sum, pin) => sum + pin.count, 0);
-        setSelection({
-            filters,
-            spot: { ...pins[0], count, box: boxAroundPins(pins, cellDegrees) },
-        });
-    }
+    const select = useCallback(
+        (pins) => {
+            const count = pins.reduce((sum, pin) => sum + pin.count, 0);
+            setSelection({
+                filters,
+                spot: { ...pins[0], count, box: boxAroundPins(pins, cellDegrees) },
+            });
+        },
+        [filters, cellDegrees],
+    );
 
     return { spot, select, clear: () => setSelection(null) };
 }

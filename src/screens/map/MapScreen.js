@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/common/Screen';
 import { FeedFilters } from '../../components/feed/FeedFilters';
@@ -11,15 +10,22 @@ import { useMapCamera } from '../../hooks/map/useMapCamera';
 import { useOrigin } from '../../hooks/map/useOrigin';
 import { usePins } from '../../hooks/map/usePins';
 import { useSelectedSpot } from '../../hooks/map/useSelectedSpot';
+import { useDeferredFocus } from '../../hooks/useDeferredFocus';
 
 export function MapScreen({ navigation }) {
     const { point, ask } = useOrigin();
-    const { camera, recentre, showAll } = useMapCamera();
+    const { camera, recentre, showAll, uncover } = useMapCamera();
     const [visibleBox, setVisibleBox] = useState(null);
-    const { overview, drawn } = usePins(visibleBox, useIsFocused());
-    const { spot, select, clear } = useSelectedSpot();
+    const { overview, drawn } = usePins(visibleBox, useDeferredFocus());
+    const { spot, select, clear } = useSelectedSpot(drawn?.cellDegrees);
     const [cardHeight, setCardHeight] = useState(0);
     const showsCard = spot?.count === 1;
+    const markedId = showsCard ? spot.id : null;
+    // The marker takes its pin's place.
+    const pins = useMemo(
+        () => drawn?.items.filter(({ id, count }) => id !== markedId || count > 1),
+        [drawn, markedId],
+    );
 
     // Opening the map is when the reason for the system's location prompt is plain.
     useEffect(() => {
@@ -31,17 +37,22 @@ export function MapScreen({ navigation }) {
         ask();
     }
 
+    function makeRoomForCard({ height, share }) {
+        setCardHeight(height);
+        if (visibleBox) uncover(spot, visibleBox, share);
+    }
+
     return (
         <Screen header={<FeedFilters />}>
             <MapSurface
                 label="Map of activities"
                 camera={camera}
                 origin={point}
-                pins={drawn?.items}
+                pins={pins}
                 marker={showsCard ? spot : undefined}
                 bottomInset={showsCard ? cardHeight : 0}
                 onPress={clear}
-                onPinsPress={(pins) => select(pins, drawn.cellDegrees)}
+                onPinsPress={select}
                 onSettle={setVisibleBox}
                 style={styles.map}
             />
@@ -51,7 +62,7 @@ export function MapScreen({ navigation }) {
                 onRecentre={findMe}
                 onCreate={() => navigation.navigate('CreateActivity')}
             />
-            {showsCard && <SpotCard spot={spot} onHeight={setCardHeight} />}
+            {showsCard && <SpotCard key={spot.id} spot={spot} onCover={makeRoomForCard} />}
             {spot?.count > 1 && <SpotSheet spot={spot} onClose={clear} />}
         </Screen>
     );
