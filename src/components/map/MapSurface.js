@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useOnline } from '../../hooks/useOnline';
 import { useParts } from '../../hooks/useParts';
 import { CoordinatesCard } from './CoordinatesCard';
 
@@ -24,13 +25,16 @@ import { CoordinatesCard } from './CoordinatesCard';
  */
 
 /**
- * Every map in the app: the `MapCanvas` part, or plain coordinates if it cannot load.
+ * Every map in the app: the `MapCanvas` part, or plain coordinates if it cannot load. One that
+ * failed for want of a connection tries again when that returns.
  * @param {MapCanvasProps & { label: string, style?: object }} props
  */
 export function MapSurface({ label, style, ...canvas }) {
     const { MapCanvas } = useParts();
     const { colors } = useAppTheme();
-    const [failed, setFailed] = useState(false);
+    const online = useOnline();
+    const [failure, setFailure] = useState(null);
+    if (online && failure?.wasOffline) setFailure(null);
 
     return (
         <View
@@ -38,14 +42,14 @@ export function MapSurface({ label, style, ...canvas }) {
             aria-label={label}
             style={[styles.surface, { backgroundColor: colors.field }, style]}
         >
-            {failed ? (
+            {failure ? (
                 <CoordinatesCard
                     point={canvas.marker ?? canvas.area ?? canvas.origin}
                     approximate={Boolean(canvas.area)}
-                    onRetry={() => setFailed(false)}
+                    onRetry={() => setFailure(null)}
                 />
             ) : (
-                <MapCanvas {...canvas} onFail={() => setFailed(true)} />
+                <MapCanvas {...canvas} onFail={() => setFailure({ wasOffline: !online })} />
             )}
         </View>
     );

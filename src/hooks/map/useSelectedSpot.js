@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { boxAroundPins } from '../../utils/mapGeometry';
 import { useFeedFilters } from '../feed/useFeedFilters';
@@ -10,15 +10,17 @@ export function useSelectedSpot(cellDegrees) {
     const [selection, setSelection] = useState(null);
     const spot = selection?.filters === filters ? selection.spot : null;
 
-    const catchesBack = useIsFocused() && spot !== null && Platform.OS === 'android';
-    useEffect(() => {
-        if (!catchesBack) return undefined;
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            setSelection(null);
-            return true;
-        });
-        return () => subscription.remove();
-    }, [catchesBack]);
+    const catchesBack = spot !== null && Platform.OS === 'android';
+    useFocusEffect(
+        useCallback(() => {
+            if (!catchesBack) return undefined;
+            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+                setSelection(null);
+                return true;
+            });
+            return () => subscription.remove();
+        }, [catchesBack]),
+    );
 
     const select = useCallback(
         (pins) => {

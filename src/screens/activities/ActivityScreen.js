@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityMenu } from '../../components/activityDetail/ActivityMenu';
 import { ActivitySections } from '../../components/activityDetail/ActivitySections';
@@ -11,6 +11,8 @@ export function ActivityScreen({ route }) {
     const { activityId } = route.params;
     const query = useActivityAtOnce(activityId);
     const [menuOpen, setMenuOpen] = useState(false);
+    // The sections lie below the fold, so the screen opens without waiting for them.
+    const hasOpened = useDeferredValue(true, false);
     const more = {
         icon: 'ellipsis-horizontal',
         label: 'More actions',
@@ -28,7 +30,9 @@ export function ActivityScreen({ route }) {
                 {(activity) => (
                     <>
                         <ActivitySummary activity={activity} isWhole={query.isWhole} />
-                        <ActivitySections activity={activity} isWhole={query.isWhole} />
+                        {hasOpened && (
+                            <ActivitySections activity={activity} isWhole={query.isWhole} />
+                        )}
                     </>
                 )}
             </QueryView>
