@@ -14,9 +14,13 @@ export function useMapCamera() {
     const { point: center } = useOrigin();
     const { width, height } = useWindowDimensions();
     const [camera, setCamera] = useState({ center, zoom: ZOOM.city });
+    const [followed, setFollowed] = useState(center);
 
     const recentre = () => setCamera({ center, zoom: ZOOM.city });
-    if (camera.center !== center) recentre();
+    if (followed !== center) {
+        setFollowed(center);
+        recentre();
+    }
 
     function showAll(pins) {
         const reachKm = Math.max(...pins.map((pin) => haversineKm(center, pin)));
