@@ -1,8 +1,8 @@
+import { isUpcoming } from '../activities/phase.js';
 import { listActivities } from '../activities/view.js';
 import { sql } from '../database/sql.js';
 import { relatedPersonColumns } from '../friends/status.js';
 import { found } from '../http/errors.js';
-import { isUpcoming } from '../participation/seats.js';
 import { requirePerson } from './access.js';
 import { personJson } from './person.js';
 import { hasHidden, seesPerson } from './relations.js';

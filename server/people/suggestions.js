@@ -13,6 +13,10 @@ const FRIENDS_FOLLOWED = 60;
 const FRIENDS_OF_EACH = 100;
 const POOL = { friendsOfFriends: 300, sharingASport: 100, anyone: 30 };
 
+const COARSE_DEGREES = 0.05;
+// A home area has two decimals, so its coarse point is at most 0.02 degrees off in each direction.
+const COARSE_ERROR_KM = 3.2;
+
 const STRONGEST_FIRST = pagedBy(
     [
         ['strength', 'pool.strength', 'bigint'],
@@ -32,6 +36,17 @@ function isStranger(viewerId) {
             from friendships f
             where ${viewerId} in (requester_id, addressee_id) and ${SENDER_WAITS})
         and (${blockedEitherWay(viewerId, sql`u.id`)} or ${hasHidden(viewerId, 'user', sql`u.id`)}) is false)`;
+}
+
+/**
+ * Whether `u` surely lives within reach of `home`. Someone who kept moving their own home could
+ * trace the edge and find its centre, so that is a coarse point, shared by 25 home areas.
+ */
+function livesNear(home) {
+    const coarse = (degrees) => sql`round(${degrees} / ${COARSE_DEGREES}) * ${COARSE_DEGREES}`;
+    return sql`
+        haversine_km(${home.lat}, ${home.lng}, ${coarse(sql`u.home_lat`)}, ${coarse(sql`u.home_lng`)})
+        <= ${NEARBY_KM - COARSE_ERROR_KM}`;
 }
 
 function friendsOfFriends(viewerId) {
@@ -67,7 +82,7 @@ export async function suggestPeople(db, viewer, page) {
     const home = originOf(viewer);
     const cells = cellsWithin(edgesAround(home, NEARBY_KM));
     const mySports = sql`(select sports from users where id = ${viewer.id})::text[]`;
-    const isNearby = sql`haversine_km(${home.lat}, ${home.lng}, u.home_lat, u.home_lng) <= ${NEARBY_KM}`;
+    const isNearby = livesNear(home);
     const isCandidate = sql`${isNearby} and ${isStranger(viewer.id)}`;
 
     const rows = await db.many(sql`
