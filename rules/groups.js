@@ -14,7 +14,9 @@ const groupRole = z.enum(['owner', 'moderator', 'member']);
 
 const groupFields = z.object({
     name: text({ ...GROUP_LIMITS.name, missing: 'Give the group a name' }),
-    description: text({ ...GROUP_LIMITS.description, missing: 'Use text here' }),
+    description: text({ ...GROUP_LIMITS.description, missing: 'Use text here' })
+        .nullable()
+        .transform((value) => value ?? ''),
     type: groupType,
     lat: latitude,
     lng: longitude,

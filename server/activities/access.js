@@ -18,10 +18,17 @@ export async function accessActivity(db, viewer, activityId) {
     );
 }
 
-/** The same, holding the activity's lock, which every change to it or its seats needs. */
+/** Locks the activities that meet `where`, a condition on `a`, and returns their ids. */
+export async function lockActivities(tx, where) {
+    const locked = await tx.many(sql`
+        select a.id from activities a where ${where} order by a.id for no key update`);
+    return locked.map(({ id }) => id);
+}
+
+/** `accessActivity`, holding the lock that every change to an activity or its seats needs. */
 export async function lockActivity(tx, viewer, activityId) {
     // Two statements: one that waited for the lock would still count seats as they were before.
-    await tx.run(sql`select from activities where id = ${activityId} for no key update`);
+    await lockActivities(tx, sql`a.id = ${activityId}`);
     return accessActivity(tx, viewer, activityId);
 }
 

@@ -2,11 +2,12 @@ import { visibilitiesFor } from '@turnout/rules/activities.js';
 import { sql } from '../database/sql.js';
 import { isMember } from '../groups/roles.js';
 import { forbidden, invalid } from '../http/errors.js';
-import { HOLDS_A_PLACE, releaseUnsighted } from '../participation/release.js';
-import { isUpcoming } from '../participation/seats.js';
+import { releaseUnsighted } from '../participation/release.js';
+import { HOLDS_A_PLACE } from '../participation/seats.js';
 import { inScope } from '../series/scope.js';
 import { accessActivity } from './access.js';
 import { announceToGroup } from './announce.js';
+import { isUpcoming } from './phase.js';
 import { canSee } from './visibility.js';
 
 export function requireAudienceRights({ myRole }) {

@@ -3,6 +3,7 @@ import { AUDIENCE_FIELDS, phaseOf, TIME_AND_PLACE_FIELDS } from '@turnout/rules/
 import { assignments, sql } from '../database/sql.js';
 import { conflict, invalid } from '../http/errors.js';
 import { admitRequests } from '../participation/approval.js';
+import { resetRollCall } from '../participation/rollCall.js';
 import { fillSeats } from '../participation/seats.js';
 import { photoUrlsOf } from '../photos/attachments.js';
 import { moveBetween, movedStart } from '../series/localTimes.js';
@@ -16,7 +17,8 @@ import {
     settleAudience,
 } from './audience.js';
 import { changedFields, prepareFields } from './fields.js';
-import { tellParticipants } from './tellParticipants.js';
+import { tellParticipants } from './notices.js';
+import { requirePostponable, settlePostponement } from './postpone.js';
 
 const REFUSALS = {
     cancelled: 'This activity was cancelled, so it cannot be edited',
@@ -71,11 +73,16 @@ async function settlePeople(tx, viewer, edits, columns) {
     if (reaimed.length > 0) await settleAudience(tx, viewer, reaimed, columns);
 
     const scheduled = edits.filter(({ after }) => after.status === 'scheduled');
-    await tellParticipants(tx, idsOf(changing(scheduled, TIME_AND_PLACE_FIELDS)), {
-        type: 'activity_changed',
-        statuses: ['going', 'waiting'],
-        actorId: viewer.id,
-    });
+    const moved = changing(scheduled, TIME_AND_PLACE_FIELDS);
+    await resetRollCall(
+        tx,
+        moved.map(({ after }) => after),
+    );
+    await tellParticipants(
+        tx,
+        sql`a.id = any(${idsOf(moved)}) and p.status in ('going', 'waiting')`,
+        { type: 'activity_changed', actorId: viewer.id },
+    );
 
     if (columns.needsApproval === false) await admitRequests(tx, idsOf(scheduled));
     else await fillSeats(tx, idsOf(scheduled));
@@ -107,6 +114,8 @@ export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
         };
     });
     await checkEdits(tx, viewer, activity, edits);
+    const postpones = phase === 'started' && columns.startAt;
+    if (postpones) await requirePostponable(tx, edited);
 
     const attachments = { photoUrls, paceGroups, routeId };
     const attaches = Object.values(attachments).some((value) => value !== undefined);
@@ -114,5 +123,6 @@ export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
     await writeEdits(tx, changed, columns);
     await setAttachments(tx, viewer, idsOf(edits), { ...attachments, editedId: activityId });
     if (move && toTheEnd) await movePattern(tx, activity.seriesId, move);
+    if (postpones) await settlePostponement(tx, viewer, activity);
     await settlePeople(tx, viewer, changed, columns);
 }

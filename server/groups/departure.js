@@ -1,8 +1,7 @@
 // What becomes of a person's activities and seats once they are out of a group.
 import { cancelActivities } from '../activities/cancel.js';
 import { sql } from '../database/sql.js';
-import { notify } from '../notifications/notify.js';
-import { releasePlaces, releaseUnsighted } from '../participation/release.js';
+import { releaseUnsighted, takePlaces } from '../participation/release.js';
 
 /**
  * Only members host under a group's name. What they posted for its members is cancelled, since a
@@ -14,13 +13,6 @@ async function stopHosting(tx, { groupId, userId, actorId }) {
     await tx.run(sql`
         update activities a set group_id = null, updated_at = ${tx.now()}
         where ${hosted} and a.visibility = 'public' and a.start_at > ${tx.now()}`);
-}
-
-/** Ends the places that meet `where` (a condition on `a` and `p`), and tells their holders. */
-export async function takePlaces(tx, where) {
-    for (const { activityId, userIds, ...known } of await releasePlaces(tx, where)) {
-        await notify(tx, { type: 'seat_lost', to: userIds, activityId, known });
-    }
 }
 
 /** Someone who leaves keeps their seats in the group's public activities. */

@@ -25,9 +25,9 @@ export async function admitRequests(tx, groupId, where, actorId) {
     await notify(tx, { type: 'group_approved', to, actorId, groupId });
 }
 
-/** Puts a person back where they were before they asked. */
-async function dropRequest(tx, groupId, userId) {
-    const request = sql`group_id = ${groupId} and user_id = ${userId} and status = 'requested'`;
+/** Puts people back where they were before the requests that meet `where`. */
+export async function dropRequests(tx, where) {
+    const request = sql`${where} and status = 'requested'`;
     await tx.run(sql`update group_members set status = 'removed' where ${request} and was_removed`);
     await tx.run(sql`delete from group_members where ${request}`);
 }
@@ -52,10 +52,10 @@ export async function joinGroup(tx, viewer, groupId) {
 export async function leaveGroup(tx, viewer, groupId) {
     const { myRole, myStatus } = await lockGroup(tx, viewer, groupId);
     if (myRole === 'owner') throw conflict('owner', 'Transfer ownership before you leave');
-    if (myStatus !== 'active') return dropRequest(tx, groupId, viewer.id);
+    const mine = sql`group_id = ${groupId} and user_id = ${viewer.id}`;
+    if (myStatus !== 'active') return dropRequests(tx, mine);
 
-    await tx.run(sql`
-        delete from group_members where group_id = ${groupId} and user_id = ${viewer.id}`);
+    await tx.run(sql`delete from group_members where ${mine}`);
     await afterLeaving(tx, groupId, viewer.id);
 }
 
@@ -70,5 +70,5 @@ export async function declineRequest(tx, viewer, groupId, userId) {
     requireModerator(await lockGroup(tx, viewer, groupId));
     const membership = await findMembership(tx, groupId, userId);
     if (membership?.status === 'active') throw conflict('member', 'They have already been let in');
-    await dropRequest(tx, groupId, userId);
+    await dropRequests(tx, sql`group_id = ${groupId} and user_id = ${userId}`);
 }

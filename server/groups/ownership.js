@@ -2,6 +2,7 @@ import { sql } from '../database/sql.js';
 import { invalid } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
 import { lockGroup, requireModerator, requireOwner } from './access.js';
+import { dropRequests } from './joining.js';
 import { removeGroup } from './lifecycle.js';
 import { setRole } from './members.js';
 
@@ -27,16 +28,19 @@ export async function transferGroup(tx, viewer, groupId, { userId }) {
 }
 
 /**
- * Takes a deleted account out of every group. Each one that it owned passes to the longest-standing
- * moderator, else member, and is removed if nobody is left.
+ * Takes a deleted or suspended account out of every group. Each one that it owned passes to the
+ * longest-standing moderator, else member, and is removed if nobody is left.
  */
 export async function leaveAllGroups(tx, userId) {
     await tx.run(sql`
         select from groups
         where id in (select group_id from group_members where user_id = ${userId})
         order by id for no key update`);
+    // A removal stays on record, since a suspension may be lifted.
+    await dropRequests(tx, sql`user_id = ${userId}`);
     const memberships = await tx.many(sql`
-        delete from group_members where user_id = ${userId} returning group_id, role`);
+        delete from group_members where user_id = ${userId} and status = 'active'
+        returning group_id, role`);
 
     for (const { groupId } of memberships.filter(({ role }) => role === 'owner')) {
         const heir = await tx.one(sql`

@@ -1,8 +1,9 @@
 import { lockActivity } from '../activities/access.js';
+import { requireUpcoming } from '../activities/phase.js';
 import { newRow, sql } from '../database/sql.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
-import { requireUpcoming } from '../participation/joining.js';
+import { hasHidden } from '../people/relations.js';
 import { lockGroup, requireModerator } from './access.js';
 import { membersOf } from './roles.js';
 
@@ -20,7 +21,9 @@ export async function shareActivity(tx, viewer, activityId, groupId) {
     const added = await tx.run(sql`
         insert into activity_shares ${newRow({ groupId, activityId })} on conflict do nothing`);
     if (added === 0) return;
-    const to = membersOf(groupId);
+    const to = sql`
+        select m.user_id from (${membersOf(groupId)}) m
+        where not ${hasHidden(sql`m.user_id`, 'user', activity.hostId)}`;
     await notify(tx, { type: 'group_activity', to, actorId: viewer.id, activityId, groupId });
 }
 

@@ -1,6 +1,6 @@
+import { isUpcoming } from '../activities/phase.js';
 import { empty, sql } from '../database/sql.js';
 import { found } from '../http/errors.js';
-import { isUpcoming } from '../participation/seats.js';
 import { personJson } from '../people/person.js';
 import { seesPerson } from '../people/relations.js';
 import { MY_MEMBERSHIP } from './access.js';

@@ -1,4 +1,5 @@
-import { canSee, isInsider } from '../activities/visibility.js';
+import { canSee } from '../activities/visibility.js';
+import { mayReadComment } from '../comments/view.js';
 import { pagedBy } from '../database/paging.js';
 import { newRow, sql } from '../database/sql.js';
 import { found, invalid } from '../http/errors.js';
@@ -28,8 +29,7 @@ function visibleTarget(viewerId, targetType, targetId) {
         from comments c
         join users u on u.id = c.author_id
         join activities a on a.id = c.activity_id
-        where ${targetType} = 'comment' and c.id = ${targetId} and not c.hidden
-            and ${seesPerson(viewerId, 'u')} and ${canSee(viewerId)} and ${isInsider(viewerId)}`;
+        where ${targetType} = 'comment' and c.id = ${targetId} and ${mayReadComment(viewerId)}`;
 }
 
 export async function hide(tx, viewer, { targetType, targetId }) {

@@ -1,10 +1,12 @@
 import { isFull } from '@turnout/rules/activities.js';
+import { oncePerSeries, tellEach } from '../activities/notices.js';
+import { isUpcoming } from '../activities/phase.js';
 import { sql } from '../database/sql.js';
 import { conflict } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
 import { lockToManage, placeOf } from './managing.js';
 import { releasePlaces } from './release.js';
-import { fillSeats, isUpcoming, oncePerSeries } from './seats.js';
+import { fillSeats } from './seats.js';
 
 function requireRequest(status) {
     if (status !== 'requested') throw conflict('no_request', 'This request is no longer open');
@@ -40,9 +42,10 @@ export async function declineRequest(tx, viewer, activityId, { userId }) {
 
 /** Lets in, in the order they asked, everyone asking to join where that no longer needs approval. */
 export async function admitRequests(tx, activityIds) {
-    const admissions = await tx.many(
+    const admissions = await oncePerSeries(
+        tx,
         // New turns, so that they queue behind the people who were approved before them.
-        oncePerSeries(sql`
+        sql`
             update participations p set status = 'waiting', turn = asker.new_turn, message = null
             from (
                 select activity_id, user_id, nextval('participation_turns') as new_turn
@@ -52,10 +55,8 @@ export async function admitRequests(tx, activityIds) {
                 order by turn
             ) asker
             where p.activity_id = asker.activity_id and p.user_id = asker.user_id
-            returning p.activity_id, p.user_id`),
+            returning p.activity_id, p.user_id`,
     );
     await fillSeats(tx, activityIds, { silentFor: admissions.flatMap(({ userIds }) => userIds) });
-    for (const { activityId, userIds } of admissions) {
-        await notify(tx, { type: 'join_approved', to: userIds, activityId });
-    }
+    await tellEach(tx, admissions, { type: 'join_approved' });
 }

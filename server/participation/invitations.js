@@ -1,11 +1,11 @@
 import { lockActivity } from '../activities/access.js';
+import { requireUpcoming } from '../activities/phase.js';
 import { canSee } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { invalid } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
 import { areFriends } from '../people/relations.js';
 import { mayBeInvited, pastPartners, requireInviter } from './invitees.js';
-import { requireUpcoming } from './joining.js';
 
 async function requireInvitable(tx, viewer, activity, userIds) {
     const isPartner = activity.myRole

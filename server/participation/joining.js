@@ -1,6 +1,7 @@
 import { isFull } from '@turnout/rules/activities.js';
-import { hasSignedUp, isOpen } from '@turnout/rules/seats.js';
+import { hasSignedUp } from '@turnout/rules/seats.js';
 import { lockActivity } from '../activities/access.js';
+import { requireUpcoming } from '../activities/phase.js';
 import { newRow, sql } from '../database/sql.js';
 import { conflict } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
@@ -11,15 +12,6 @@ import { hostsOf } from './seats.js';
 const HOSTS_HEAR_OF = { going: 'join', requested: 'join_request' };
 
 export const activityIsFull = () => conflict('full', 'Activity is full');
-
-export function requireNotCancelled(activity) {
-    if (activity.status === 'cancelled') throw conflict('cancelled', 'This activity was cancelled');
-}
-
-export function requireUpcoming(activity, now) {
-    requireNotCancelled(activity);
-    if (!isOpen(activity, now)) throw conflict('started', 'This activity has already started');
-}
 
 async function mustAsk(tx, viewer, activity) {
     if (activity.insider) return false;

@@ -1,11 +1,11 @@
 import { managesCohosts } from '@turnout/rules/seats.js';
 import { lockActivity, requireManager } from '../activities/access.js';
+import { requireUpcoming } from '../activities/phase.js';
 import { sql } from '../database/sql.js';
 import { moderates } from '../groups/roles.js';
 import { conflict, forbidden, found } from '../http/errors.js';
 import { notify } from '../notifications/notify.js';
 import { seesPerson } from '../people/relations.js';
-import { requireUpcoming } from './joining.js';
 import { releasePlaces } from './release.js';
 
 /** Whether a manager can act on the person `u`. A block shields nobody from a group's moderators. */

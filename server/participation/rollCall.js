@@ -1,8 +1,8 @@
 import { isRollCallOpen, ROLL_CALL_LEAD_MIN } from '@turnout/rules/seats.js';
 import { lockActivity, requireManager } from '../activities/access.js';
+import { requireNotCancelled } from '../activities/phase.js';
 import { sql } from '../database/sql.js';
 import { conflict, notFound } from '../http/errors.js';
-import { requireNotCancelled } from './joining.js';
 import { isWithinReach } from './managing.js';
 
 /** Marks the people going and held seats that `which(idColumn)` picks, and says how many. */
@@ -43,4 +43,12 @@ export async function markAttendance(tx, viewer, activityId, { attendeeId, atten
 /** Everyone not ticked off becomes a no-show. A latecomer can still be ticked afterwards. */
 export async function finishRollCall(tx, viewer, activityId) {
     await markRoll(tx, viewer, activityId, false, () => sql`attended is null`);
+}
+
+/** After a move: forgets who came, wherever the new start is too far off for roll call. */
+export async function resetRollCall(tx, activities) {
+    const ids = activities.filter((each) => !isRollCallOpen(each, tx.now())).map(({ id }) => id);
+    const marked = sql`activity_id = any(${ids}) and attended is not null`;
+    await tx.run(sql`update participations set attended = null where ${marked}`);
+    await tx.run(sql`update held_seats set attended = null where ${marked}`);
 }

@@ -1,13 +1,17 @@
+import { oncePerSeries, tellEach } from '../activities/notices.js';
+import { isUpcoming } from '../activities/phase.js';
 import { sql } from '../database/sql.js';
-import { notify } from '../notifications/notify.js';
 
 /** How many seats of the activity `a` are taken. */
 export const SEATS_TAKEN = sql`(
     (select count(*) from participations where activity_id = a.id and status = 'going')
     + (select count(*) from held_seats where activity_id = a.id))`;
 
-/** Whether the activity `a` can still gain and lose people. */
-export const isUpcoming = (now) => sql`(a.status = 'scheduled' and a.start_at > ${now})`;
+/** Whether the participation `p` has a seat or has asked for one. */
+export const HAS_SIGNED_UP = sql`p.status in ('going', 'waiting', 'requested')`;
+
+/** The same, or an open invitation. */
+export const HOLDS_A_PLACE = sql`p.status in ('going', 'waiting', 'requested', 'invited')`;
 
 /** A query for the ids of the people with one of these statuses in any of these activities. */
 export function peopleIn(activityIds, statuses) {
@@ -24,29 +28,13 @@ export function hostsOf({ id, hostId }) {
 }
 
 /**
- * Wraps a statement that returns `activity_id` and `user_id`, and groups its people by activity.
- * Someone touched on several dates of a series is kept for the first alone, to be told once.
- */
-export function oncePerSeries(change) {
-    return sql`
-        with changed as (${change})
-        select activity_id, title, start_at, array_agg(user_id) as user_ids
-        from (
-            select distinct on (user_id, coalesce(a.series_id, a.id))
-                activity_id, user_id, a.title, a.start_at
-            from changed join activities a on a.id = activity_id
-            order by user_id, coalesce(a.series_id, a.id), a.start_at
-        ) firsts
-        group by activity_id, title, start_at`;
-}
-
-/**
  * Gives each free seat to the first in line, and tells them unless they are in `silentFor`.
  * Call it, holding the locks, whenever a seat may be free.
  */
 export async function fillSeats(tx, activityIds, { silentFor = [] } = {}) {
-    const promotions = await tx.many(
-        oncePerSeries(sql`
+    const promotions = await oncePerSeries(
+        tx,
+        sql`
             update participations p set status = 'going', joined_at = ${tx.now()}
             from activities a
             cross join lateral (
@@ -57,10 +45,7 @@ export async function fillSeats(tx, activityIds, { silentFor = [] } = {}) {
             ) next
             where a.id = any(${activityIds}) and ${isUpcoming(tx.now())}
                 and p.activity_id = a.id and p.user_id = next.user_id
-            returning p.activity_id, p.user_id`),
+            returning p.activity_id, p.user_id`,
     );
-    for (const { activityId, userIds } of promotions) {
-        const to = userIds.filter((userId) => !silentFor.includes(userId));
-        await notify(tx, { type: 'waitlist_promoted', to, activityId });
-    }
+    await tellEach(tx, promotions, { type: 'waitlist_promoted', silentFor });
 }

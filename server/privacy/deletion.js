@@ -1,20 +1,15 @@
+import { hasEnded } from '../activities/phase.js';
 import { sql } from '../database/sql.js';
 import { found } from '../http/errors.js';
-import { releaseUnsighted } from '../participation/release.js';
-import { isUpcoming } from '../participation/seats.js';
+import { lockFriendsOfFriendsActivities, releaseUnsighted } from '../participation/release.js';
 import { withdrawPerson } from './withdraw.js';
 
 /** Two of a person's friends may have been friends of friends through that person alone. */
 async function releaseStrangers(tx, friendIds) {
-    // Locked whether or not anyone is in them yet, to wait for a join that is under way.
-    const hosted = await tx.many(sql`
-        select a.id from activities a
-        where a.host_id = any(${friendIds}) and a.visibility = 'friends_of_friends'
-            and ${isUpcoming(tx.now())}
-        order by a.id for no key update`);
+    const hostedIds = await lockFriendsOfFriendsActivities(tx, friendIds);
     await releaseUnsighted(
         tx,
-        sql`p.activity_id = any(${hosted.map(({ id }) => id)})
+        sql`p.activity_id = any(${hostedIds})
             and p.user_id in (select unnest(${friendIds}::uuid[])) is true`,
     );
 }
@@ -39,8 +34,7 @@ export async function deleteAccount(tx, { id }) {
     await withdrawPerson(tx, id);
     await endFriendships(tx, id);
     await tx.run(sql`
-        update activities set taken_down = true
-        where host_id = ${id} and ends_at(start_at, duration_min) <= ${tx.now()}`);
+        update activities a set taken_down = true where a.host_id = ${id} and ${hasEnded(tx.now())}`);
 }
 
 /** For a person who asks staff because they cannot sign in, as when they are suspended. */

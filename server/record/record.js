@@ -1,24 +1,20 @@
 import { RECORD_WEEKS } from '@turnout/rules/record.js';
-import { Temporal } from 'temporal-polyfill';
+import { addDays, weekdayOf } from '@turnout/rules/series.js';
+import { hasEnded } from '../activities/phase.js';
 import { canSee, managingRole } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { personColumns } from '../people/person.js';
 import { seesPerson } from '../people/relations.js';
-import { knownTimeZone } from '../time.js';
+import { knownTimeZone, toInstant, toLocal } from '../time.js';
 
 const PARTNERS_SHOWN = 5;
 
 function recentWeeks(now, timeZone) {
-    const today = Temporal.Instant.from(now.toISOString())
-        .toZonedDateTimeISO(timeZone)
-        .toPlainDate();
-    return Array.from({ length: RECORD_WEEKS }, (_, index) => {
-        const monday = today.subtract({
-            weeks: RECORD_WEEKS - 1 - index,
-            days: today.dayOfWeek - 1,
-        });
-        const startAt = new Date(monday.toZonedDateTime(timeZone).epochMilliseconds);
-        return { monday: monday.toString(), startAt };
+    const today = toLocal(now, timeZone).date;
+    const firstMonday = addDays(today, 1 - weekdayOf(today) - 7 * (RECORD_WEEKS - 1));
+    return Array.from({ length: RECORD_WEEKS }, (_, week) => {
+        const monday = addDays(firstMonday, 7 * week);
+        return { monday, startAt: toInstant(monday, { timeZone }) };
     });
 }
 
@@ -29,7 +25,7 @@ function attendedBy(viewerId, now) {
         join activities a on a.id = mine.activity_id
             and mine.user_id = ${viewerId} and mine.status = 'going' and mine.attended is not false
             and a.status <> 'cancelled' and not a.taken_down
-            and ends_at(a.start_at, a.duration_min) <= ${now}`;
+            and ${hasEnded(now)}`;
 }
 
 function listPartners(db, viewer) {

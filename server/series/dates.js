@@ -1,3 +1,4 @@
+import { hasEnded } from '../activities/phase.js';
 import { listActivities } from '../activities/view.js';
 import { canSee } from '../activities/visibility.js';
 import { empty, sql } from '../database/sql.js';
@@ -14,7 +15,7 @@ export async function accessSeries(db, viewer, seriesId) {
 }
 
 export async function listSeriesDates(db, viewer, seriesId, query) {
-    const notOver = sql`and ends_at(a.start_at, a.duration_min) > ${db.now()}`;
+    const notOver = sql`and not ${hasEnded(db.now())}`;
     const page = await listActivities(db, viewer, {
         where: sql`a.series_id = ${seriesId} ${query.when === 'upcoming' ? notOver : empty}`,
         page: query,

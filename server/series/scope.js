@@ -1,4 +1,4 @@
-import { lockActivity, requireManager } from '../activities/access.js';
+import { lockActivities, lockActivity, requireManager } from '../activities/access.js';
 import { canSee, managingRole } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { SEATS_TAKEN } from '../participation/seats.js';
@@ -9,10 +9,8 @@ export function inScope(activity, scope) {
     return sql`a.series_id = ${activity.seriesId} and a.start_at >= ${activity.startAt}`;
 }
 
-export async function lockSeries(tx, seriesId) {
-    await tx.run(sql`
-        select from activities where series_id = ${seriesId} and status <> 'completed'
-        order by id for no key update`);
+export function lockSeries(tx, seriesId) {
+    return lockActivities(tx, sql`a.series_id = ${seriesId} and a.status <> 'completed'`);
 }
 
 /**

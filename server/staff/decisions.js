@@ -1,8 +1,10 @@
 import { cancelActivities } from '../activities/cancel.js';
+import { tellParticipants } from '../activities/notices.js';
+import { hasEnded } from '../activities/phase.js';
 import { sql } from '../database/sql.js';
 import { removeGroup } from '../groups/lifecycle.js';
 import { conflict, found } from '../http/errors.js';
-import { callOff } from '../privacy/withdraw.js';
+import { HAS_SIGNED_UP } from '../participation/seats.js';
 import { resolveReports } from '../reports/resolve.js';
 import { suspend } from './suspensions.js';
 
@@ -15,10 +17,10 @@ async function takeDownActivity(tx, activityId) {
             and (a.title, a.description) is not distinct from (reported.title, reported.description)
         order by a.id for no key update of a`);
     const taken = sql`a.id = any(${locked.map(({ id }) => id)})`;
-    await callOff(
+    await tellParticipants(
         tx,
-        sql`${taken} and a.status = 'scheduled' and ends_at(a.start_at, a.duration_min) > ${tx.now()}
-            and p.status in ('going', 'waiting', 'requested')`,
+        sql`${taken} and a.status = 'scheduled' and not ${hasEnded(tx.now())} and ${HAS_SIGNED_UP}`,
+        { type: 'activity_cancelled', outOfSight: true },
     );
     await tx.run(sql`update activities a set taken_down = true where ${taken}`);
     // Nobody can see them now, so this sends no second notice.

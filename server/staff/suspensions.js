@@ -1,8 +1,9 @@
+import { restoreActivities } from '../activities/orphan.js';
 import { lockSubject } from '../auth/sessions.js';
 import { pagedBy } from '../database/paging.js';
 import { newRow, sql } from '../database/sql.js';
 import { personJson } from '../people/person.js';
-import { restoreActivities, withdrawPerson } from '../privacy/withdraw.js';
+import { withdrawPerson } from '../privacy/withdraw.js';
 
 const LATEST_SUSPENSION_FIRST = pagedBy(
     [

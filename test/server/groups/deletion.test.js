@@ -19,7 +19,7 @@ test('deleting a group cancels its group-only activities, with notices that stil
     await assert.rejects(going.get(groupPath(group)), { status: 404 });
     const [notice] = await noticesOf(going, 'activity_cancelled');
     assert.equal((await going.get(`/activities/${notice.activityId}`)).status, 'cancelled');
-    assert.equal((await noticesOf(waiting, 'seat_lost')).length, 1);
+    assert.equal((await noticesOf(waiting, 'activity_cancelled')).length, 1);
     await assert.rejects(outsider.get(pathOf(run)), { status: 404 });
 });
 

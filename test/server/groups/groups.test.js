@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { haversineKm, NEARBY_KM } from '@turnout/rules/geo.js';
 import * as fc from 'fast-check';
 import { hoursFromNow, idsOf, postActivity } from '../../support/activities.js';
-import { createGroup } from '../../support/groups.js';
-import { signUpMany } from '../../support/people.js';
+import { createGroup, groupPath } from '../../support/groups.js';
+import { signUp, signUpMany } from '../../support/people.js';
 import { startTestServer } from '../../support/server.js';
 
 const server = await startTestServer();
@@ -153,4 +153,15 @@ test('Discover agrees with plain haversine at the poles and across the antimerid
         }),
         { numRuns: 40, seed: 2 },
     );
+});
+
+test('a null description is an empty one, and an edit that leaves it out keeps it', async () => {
+    const owner = await signUp(server);
+    const group = await createGroup(owner);
+
+    assert.equal(
+        (await owner.patch(groupPath(group), { name: 'Dawn Patrol' })).description,
+        group.description,
+    );
+    assert.equal((await owner.patch(groupPath(group), { description: null })).description, '');
 });

@@ -70,3 +70,13 @@ test('a share leaves the page when a moderator takes it off or removes its host'
     await owner.delete(groupPath(group, 'members', sharer.id));
     assert.deepEqual(await pageOf(owner), []);
 });
+
+test('a member who has hidden the host is not told of a share', async () => {
+    const [host, sharer, member] = await signUpMany(server, 3);
+    const group = await createGroup(sharer, { members: [member] });
+    await member.post('/hides', { targetType: 'user', targetId: host.id });
+
+    await sharer.post(pathOf(await postActivity(host), 'shares'), { groupId: group.id });
+
+    assert.deepEqual(await noticesOf(member, 'group_activity'), []);
+});

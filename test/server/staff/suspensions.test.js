@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { postActivity } from '../../support/activities.js';
 import { createClient } from '../../support/client.js';
 import { comment, threadOf } from '../../support/comments.js';
+import { createGroup, groupPath } from '../../support/groups.js';
 import { befriend, noticesOf, signIn, signUp, signUpMany } from '../../support/people.js';
 import { decide, purge, report } from '../../support/reports.js';
 import { enrol, pathOf } from '../../support/seats.js';
@@ -110,4 +111,16 @@ test('an author can still be suspended after the host has removed their comment'
     await decide(staff, filed, 'actioned', { suspendsAuthor: true });
 
     await assertSuspended(author);
+});
+
+test('a removal from a group outlasts a suspension', async () => {
+    const [owner, member] = await signUpMany(server, 2);
+    const group = await createGroup(owner, { members: [member] });
+    await owner.delete(groupPath(group, 'members', member.id));
+    await decide(staff, await report(reporter, 'user', member), 'actioned');
+    await liftLatest();
+
+    const returned = await signIn(server, member.subject);
+
+    assert.equal((await returned.post(groupPath(group, 'join'))).myStatus, 'requested');
 });
