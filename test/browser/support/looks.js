@@ -13,16 +13,23 @@ async function settle(page) {
     }
 }
 
-/** Fails on whatever axe finds serious or critical. */
-export async function expectAccessible(page) {
+/** Whatever axe finds serious or critical. `options` are those of `axe.run`. */
+export async function axeFaults(page, options) {
     await settle(page);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    const faults = violations
+    // The app has no frames, so axe need not open a second page to gather their results.
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'], ...options })
+        .analyze();
+    return violations
         .filter(({ impact }) => ['serious', 'critical'].includes(impact))
         .flatMap(({ id, nodes }) =>
             nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
         );
-    expect(faults).toEqual([]);
+}
+
+export async function expectAccessible(page) {
+    expect(await axeFaults(page)).toEqual([]);
 }
 
 /** Writes NAME-light.png and NAME-dark.png to SCREENSHOT_DIR, when that is set. */
