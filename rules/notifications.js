@@ -28,6 +28,7 @@ export const NOTIFICATION_TARGETS = {
     group_activity: 'activity',
     group_request: 'group',
     group_approved: 'group',
+    moderator_added: 'group',
     group_transferred: 'group',
 };
 

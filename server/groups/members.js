@@ -2,6 +2,7 @@ import { isModerator, mayRemove, showsMembers } from '@turnout/rules/groups.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { conflict, forbidden, found, notFound } from '../http/errors.js';
+import { notify } from '../notifications/notify.js';
 import { nameMatches } from '../people/names.js';
 import { personColumns } from '../people/person.js';
 import { seesPerson } from '../people/relations.js';
@@ -46,6 +47,9 @@ export async function changeRole(tx, viewer, groupId, userId, { role }) {
     const membership = await findMembership(tx, groupId, userId);
     if (membership?.status !== 'active') throw notFound();
     await setRole(tx, groupId, userId, role);
+    if (role === 'moderator' && membership.role === 'member') {
+        await notify(tx, { type: 'moderator_added', to: [userId], actorId: viewer.id, groupId });
+    }
 }
 
 export async function removeMember(tx, viewer, groupId, userId) {

@@ -72,8 +72,8 @@ export const SETTING_SECTIONS = [
             },
             {
                 label: 'Your membership',
-                hint: 'When you are let in or become the owner',
-                types: ['group_approved', 'group_transferred'],
+                hint: 'When you are let in, or made a moderator or the owner',
+                types: ['group_approved', 'moderator_added', 'group_transferred'],
             },
         ],
     },

@@ -49,6 +49,11 @@ export const NOTIFICATION_WORDING = {
         text: '{actor} approved your request to join {group}',
         unnamed: 'Your request to join {group} was approved',
     },
+    moderator_added: {
+        icon: 'shield-half',
+        text: '{actor} made you a moderator of {group}',
+        unnamed: 'You are now a moderator of {group}',
+    },
     group_transferred: {
         icon: 'key',
         text: '{actor} made you the owner of {group}',

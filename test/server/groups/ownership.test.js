@@ -22,6 +22,20 @@ test('an owner cannot leave until they transfer ownership', async () => {
     assert.equal((await owner.post(groupPath(group, 'leave'))).memberCount, 1);
 });
 
+test('a new moderator is told once', async () => {
+    const [owner, member] = await signUpMany(server, 2);
+    const group = await createGroup(owner, { members: [member] });
+
+    await appointModerator(owner, group, member);
+    await appointModerator(owner, group, member);
+
+    const notices = await noticesOf(member, 'moderator_added');
+    assert.deepEqual(
+        notices.map(({ targetId }) => targetId),
+        [group.id],
+    );
+});
+
 test('of two simultaneous transfers, one wins', async () => {
     const [owner, ...heirs] = await signUpMany(server, 3);
     const group = await createGroup(owner, { members: heirs });

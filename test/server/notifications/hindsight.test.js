@@ -109,7 +109,7 @@ test('a former moderator no longer sees who asked to join, and a deleted group i
     assert.equal((await noticesOf(moderator, 'group_request'))[0].groupName, club.name);
 
     await owner.patch(groupPath(club, 'members', moderator.id), { role: 'member' });
-    assert.deepEqual(await typesShownTo(moderator), ['group_approved']);
+    assert.deepEqual(await typesShownTo(moderator), ['group_approved', 'moderator_added']);
     await owner.delete(groupPath(club));
     assert.equal((await noticesOf(moderator, 'group_approved'))[0].targetGone, true);
 });
