@@ -38,7 +38,10 @@ body {
     background: var(--ground);
     color: var(--text);
     font:
-        1rem/1.5 system-ui,
+        1rem/1.5 -apple-system,
+        BlinkMacSystemFont,
+        'Segoe UI',
+        Roboto,
         sans-serif;
     overflow-wrap: anywhere;
 }
@@ -70,8 +73,8 @@ footer nav {
     display: flex;
     flex-wrap: wrap;
     justify-content: center;
-    column-gap: 1rem;
-    font-size: 0.875rem;
+    column-gap: 0.75rem;
+    font-size: 0.8125rem;
 }
 
 footer a {

@@ -1,5 +1,5 @@
 import { formatAge } from './times';
-import { plural } from './words';
+import { joinFacts, plural } from './words';
 
 /** "Member since Mar 2026". */
 export function formatMemberSince(instant) {
@@ -15,12 +15,10 @@ export function formatMutualFriends(count) {
     return count > 0 ? plural(count, 'mutual friend') : null;
 }
 
-const joinFacts = (facts) => facts.filter(Boolean).join(' · ');
-
 export function formatStanding({ memberSince, hostedCount, mutualFriendCount }) {
     return joinFacts([
         formatMemberSince(memberSince),
-        `${plural(hostedCount, 'activity', 'activities')} hosted`,
+        `${hostedCount.toLocaleString()} hosted`,
         formatMutualFriends(mutualFriendCount),
     ]);
 }

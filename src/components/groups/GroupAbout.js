@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useOrigin } from '../../hooks/map/useOrigin';
+import { useLargeText } from '../../hooks/useLargeText';
 import { formatLength } from '../../utils/distances';
 import { plural } from '../../utils/words';
-import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -15,24 +15,26 @@ import { MenuRow } from '../common/MenuRow';
 import { RowLabel } from '../common/RowLabel';
 import { Sheet } from '../common/Sheet';
 import { PlaceMap } from '../map/PlaceMap';
+import { GroupDescription } from './GroupDescription';
 import { QueueRow } from './QueueRow';
 
 /** A group's description, members and area. */
 export function GroupAbout({ group }) {
     const navigation = useNavigation();
     const { point } = useOrigin();
+    const largeText = useLargeText();
     const [mapOpen, setMapOpen] = useState(false);
     const members = { icon: 'people-outline', label: plural(group.memberCount, 'member') };
 
     return (
         <Card flush style={styles.card}>
-            {group.description ? <AppText style={styles.inset}>{group.description}</AppText> : null}
+            {group.description ? <GroupDescription text={group.description} /> : null}
             {showsMembers(group) ? (
                 <MenuRow
                     {...members}
                     right={
                         <>
-                            <AvatarStack people={group.memberPreview} size={28} />
+                            {!largeText && <AvatarStack people={group.memberPreview} size={28} />}
                             <Icon name="chevron-forward" size={18} tone="quiet" />
                         </>
                     }

@@ -7,13 +7,21 @@ import { FactPill } from '../common/FactPill';
 import { PillRow } from '../common/PillRow';
 import { GroupEmblem } from './GroupEmblem';
 
+const LONG_NAME = 36;
+
 /** The top of a group's page. It reaches through the list's gutter to join the header. */
 export function GroupCover({ group }) {
     return (
         <BrandGradient style={styles.cover}>
             <GroupEmblem onGradient group={group} />
             <View style={styles.words}>
-                <AppText role="heading" aria-level={2} variant="display" tone="onGradient">
+                <AppText
+                    role="heading"
+                    aria-level={2}
+                    variant={group.name.length > LONG_NAME ? 'heading' : 'display'}
+                    tone="onGradient"
+                    maxFontSizeMultiplier={1.3}
+                >
                     {group.name}
                 </AppText>
                 <PillRow>

@@ -1,15 +1,12 @@
 import { GROUP_LIMITS } from '@turnout/rules/groups.js';
-import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { GROUP_TYPES } from '../../constants/groups';
 import { useGroupForm } from '../../hooks/groups/useGroupForm';
 import { useOrigin } from '../../hooks/map/useOrigin';
-import { useOnline } from '../../hooks/useOnline';
 import { toOptions } from '../../utils/options';
 import { ChipsField } from '../common/ChipsField';
+import { FormScreen } from '../common/FormScreen';
 import { InlineNotice } from '../common/InlineNotice';
-import { PillButton } from '../common/PillButton';
-import { Screen } from '../common/Screen';
 import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
 import { PinField } from '../map/PinField';
@@ -17,32 +14,18 @@ import { PinField } from '../map/PinField';
 /** The screen that creates or edits a group. Other props go to `useGroupForm`. */
 export function GroupForm({ title, submitLabel, ...options }) {
     const { point } = useOrigin();
-    const online = useOnline();
-    const scroller = useRef(null);
     const { form, save, isSaving } = useGroupForm(options);
     const { control } = form;
     const type = useWatch({ control, name: 'type' });
     const opensUp = type === 'open' && options.defaultValues.type === 'moderated';
 
-    // A text field shows its error by taking the focus, which the map cannot.
-    function revealArea({ name, description }) {
-        if (!name && !description) scroller.current.scrollToEnd();
-    }
-
     return (
-        <Screen
-            scroll
-            scrollProps={{ ref: scroller }}
+        <FormScreen
             title={title}
-            footer={
-                <PillButton
-                    wide
-                    label={submitLabel}
-                    loading={isSaving}
-                    disabled={!online}
-                    onPress={() => form.handleSubmit(save, revealArea)()}
-                />
-            }
+            form={form}
+            submitLabel={submitLabel}
+            isSaving={isSaving}
+            onSubmit={save}
         >
             <SectionCard title="About" icon="people-outline">
                 <TextField
@@ -83,6 +66,6 @@ export function GroupForm({ title, submitLabel, ...options }) {
                     near={point}
                 />
             </SectionCard>
-        </Screen>
+        </FormScreen>
     );
 }

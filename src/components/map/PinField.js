@@ -59,6 +59,7 @@ export function PinField({ control, name, label, hint = 'Tap the map to drop the
                     variant="outlined"
                     icon="locate"
                     label="Use my location"
+                    style={styles.action}
                     loading={isLocating}
                     onPress={() => locate().then(() => setTriedLocation(true))}
                 />
@@ -67,6 +68,7 @@ export function PinField({ control, name, label, hint = 'Tap the map to drop the
                     variant="outlined"
                     icon="expand"
                     label="Larger map"
+                    style={styles.action}
                     onPress={() => setEnlarged(true)}
                 />
             </View>
@@ -86,4 +88,5 @@ export function PinField({ control, name, label, hint = 'Tap the map to drop the
 const styles = StyleSheet.create({
     map: { height: 200, borderRadius: radius.field },
     actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    action: { flexGrow: 1 },
 });

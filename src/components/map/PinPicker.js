@@ -13,7 +13,7 @@ export function PinPicker({ title, camera, pin, onPick, onClose }) {
         onClose();
     }
 
-    const label = draft ? 'Use this spot' : 'Tap the map to drop the pin';
+    const label = draft ? 'Use this place' : 'Tap the map to drop the pin';
     return (
         <Sheet
             visible

@@ -35,5 +35,5 @@ export function InboxBar({ filter, onFilter }) {
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'flex-end' },
     tabs: { flex: 1 },
-    action: { maxWidth: '50%', borderBottomWidth: StyleSheet.hairlineWidth },
+    action: { maxWidth: '40%', borderBottomWidth: StyleSheet.hairlineWidth },
 });

@@ -25,7 +25,7 @@ export function AppearanceRow() {
             <MenuRow
                 icon="contrast-outline"
                 label="Appearance"
-                value={APPEARANCES[appearance].label}
+                hint={APPEARANCES[appearance].label}
                 onPress={() => setChoosing(true)}
             />
             <ActionSheet

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useUnhide } from '../../hooks/people/useUnhide';
+import { useLargeText } from '../../hooks/useLargeText';
 import { formatDayAndClock } from '../../utils/times';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -23,11 +24,12 @@ const DESCRIPTIONS = {
 
 export function HiddenItem({ item }) {
     const unhide = useUnhide();
+    const largeText = useLargeText();
     const { kind, title, detail } = DESCRIPTIONS[item.targetType](item);
     return (
         <Card style={styles.row}>
             <Avatar person={item.person} />
-            <View style={styles.words}>
+            <View style={[styles.words, largeText && styles.wide]}>
                 <AppText variant="tag" tone="onTint">
                     {kind}
                 </AppText>
@@ -53,9 +55,12 @@ export function HiddenItem({ item }) {
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
         alignItems: 'center',
-        gap: spacing.md,
+        columnGap: spacing.md,
         paddingVertical: spacing.md,
     },
-    words: { flex: 1 },
+    words: { flex: 1, minWidth: 150 },
+    wide: { minWidth: '70%' },
 });

@@ -4,6 +4,8 @@ import { AppText } from '../common/AppText';
 import { FactPill } from '../common/FactPill';
 import { PillRow } from '../common/PillRow';
 
+const SPORTS_SHOWN = 3;
+
 export function SuggestionReasons({ sharedSports }) {
     return (
         <PillRow style={styles.row}>
@@ -13,7 +15,7 @@ export function SuggestionReasons({ sharedSports }) {
                     You both like
                 </AppText>
             )}
-            {sharedSports.map((sport) => (
+            {sharedSports.slice(0, SPORTS_SHOWN).map((sport) => (
                 <FactPill key={sport} icon={SPORTS[sport].icon} label={SPORTS[sport].label} />
             ))}
         </PillRow>

@@ -5,9 +5,8 @@ import { useLeaveForm } from '../../hooks/useLeaveForm';
 import { useWrite } from '../../hooks/useWrite';
 import { sendReport } from '../../services/reports';
 import { AppText } from '../common/AppText';
+import { FormScreen } from '../common/FormScreen';
 import { InlineNotice } from '../common/InlineNotice';
-import { PillButton } from '../common/PillButton';
-import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { ReasonField } from './ReasonField';
 
@@ -17,14 +16,15 @@ export function ReportForm({ title, target: { targetType, targetId, name }, onSe
         defaultValues: { targetType, targetId, reason: null, note: '' },
     });
     const send = useWrite({ mutationFn: sendReport, onSuccess: onSent });
-    const submit = form.handleSubmit((report) => send.mutate(report));
     useLeaveForm(form);
 
     return (
-        <Screen
-            scroll
+        <FormScreen
             title={title}
-            footer={<PillButton wide label="Send report" loading={send.isPending} onPress={submit} />}
+            form={form}
+            submitLabel="Send report"
+            isSaving={send.isPending}
+            onSubmit={send.mutate}
         >
             <AppText variant="title" numberOfLines={2}>
                 {name}
@@ -42,6 +42,6 @@ export function ReportForm({ title, target: { targetType, targetId, name }, onSe
                 icon="shield-checkmark"
                 message="Only Turnout staff see who sent a report. If anyone is in danger, call your local emergency number first."
             />
-        </Screen>
+        </FormScreen>
     );
 }

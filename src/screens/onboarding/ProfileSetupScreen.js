@@ -1,15 +1,13 @@
 import { profileSetup } from '@turnout/rules/people.js';
 import { useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { PillButton } from '../../components/common/PillButton';
-import { Screen } from '../../components/common/Screen';
+import { FormScreen } from '../../components/common/FormScreen';
 import { ProfileFields } from '../../components/onboarding/ProfileFields';
 import { RulesField } from '../../components/onboarding/RulesField';
 import { useProfileForm } from '../../hooks/session/useProfileForm';
 import { useSaveProfile } from '../../hooks/session/useSaveProfile';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSession } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
 import { suggestHandle } from '../../utils/suggestHandle';
 
 const LEAVE_QUESTION = {
@@ -21,7 +19,6 @@ const LEAVE_QUESTION = {
 export function ProfileSetupScreen() {
     const { signOut } = useSession();
     const confirm = useConfirm();
-    const toast = useToast();
     const form = useProfileForm(profileSetup);
     const save = useSaveProfile(form);
     const suggestion = useRef('');
@@ -32,11 +29,6 @@ export function ProfileSetupScreen() {
         if (typedOwnHandle) return;
         suggestion.current = suggestHandle(name);
         form.setValue('handle', suggestion.current, { shouldValidate: form.formState.isSubmitted });
-    }
-
-    // A text field with an error takes the focus and scrolls into view, but the map cannot.
-    function pointOutHome({ displayName, handle, home }) {
-        if (home && !displayName && !handle) toast('Choose your home area to continue');
     }
 
     async function leave() {
@@ -53,15 +45,16 @@ export function ProfileSetupScreen() {
     });
 
     return (
-        <Screen scroll title="Set up your profile" back={leave}>
+        <FormScreen
+            title="Set up your profile"
+            back={leave}
+            form={form}
+            submitLabel="Get started"
+            isSaving={save.isPending}
+            onSubmit={save.mutate}
+        >
             <ProfileFields control={form.control} onChangeName={suggestFrom} />
             <RulesField control={form.control} name="acceptsRules" />
-            <PillButton
-                wide
-                label="Get started"
-                loading={save.isPending}
-                onPress={form.handleSubmit((profile) => save.mutate(profile), pointOutHome)}
-            />
-        </Screen>
+        </FormScreen>
     );
 }

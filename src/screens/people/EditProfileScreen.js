@@ -1,6 +1,5 @@
 import { profile } from '@turnout/rules/people.js';
-import { PillButton } from '../../components/common/PillButton';
-import { Screen } from '../../components/common/Screen';
+import { FormScreen } from '../../components/common/FormScreen';
 import { ProfileFields } from '../../components/onboarding/ProfileFields';
 import { useProfileForm } from '../../hooks/session/useProfileForm';
 import { useSaveProfile } from '../../hooks/session/useSaveProfile';
@@ -10,17 +9,16 @@ export function EditProfileScreen() {
     const form = useProfileForm(profile);
     const save = useSaveProfile(form);
     const leave = useLeaveForm(form);
-    const submit = form.handleSubmit((changes) =>
-        save.mutate(changes, { onSuccess: () => leave() }),
-    );
 
     return (
-        <Screen
-            scroll
+        <FormScreen
             title="Edit profile"
-            footer={<PillButton wide label="Save" loading={save.isPending} onPress={submit} />}
+            form={form}
+            submitLabel="Save"
+            isSaving={save.isPending}
+            onSubmit={(changes) => save.mutate(changes, { onSuccess: () => leave() })}
         >
             <ProfileFields control={form.control} />
-        </Screen>
+        </FormScreen>
     );
 }

@@ -26,7 +26,11 @@ export function ProfileScreen({ navigation }) {
             value: friendCount,
             onPress: open('People', { tab: 'friends' }),
         },
-        { label: 'Activities', value: activityCount, onPress: open('Record') },
+        {
+            label: activityCount === 1 ? 'Activity' : 'Activities',
+            value: activityCount,
+            onPress: open('Record'),
+        },
         { label: 'Hosted', value: hostedCount, onPress: open('Person', { userId: me.id }) },
     ];
 
