@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 
-export function TabIcon({ icon, Badge, focused }) {
+export const TabIcon = memo(function TabIcon({ icon, Badge, focused }) {
     return (
         <View>
             <Icon
@@ -16,7 +17,7 @@ export function TabIcon({ icon, Badge, focused }) {
             )}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     badge: { position: 'absolute', top: -5, left: 14, width: 56, alignItems: 'flex-start' },

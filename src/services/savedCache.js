@@ -4,6 +4,7 @@ import {
     persistQueryClientRestore,
     persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import { firstPages } from '../utils/queries';
 import { accountStorage } from './accountStorage';
 import { CACHE_LIFETIME_MS } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -23,13 +24,9 @@ function rank({ queryKey }) {
 
 const byWorth = (a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
-function firstPages({ pages, pageParams }) {
-    return { pages: pages.slice(0, MAX_PAGES), pageParams: pageParams.slice(0, MAX_PAGES) };
-}
-
 /** A query as the next start should find it: its data, no old failure, and due for a refresh. */
 function forNextStart({ state, ...query }) {
-    const data = state.data?.pages ? firstPages(state.data) : state.data;
+    const data = state.data?.pages ? firstPages(state.data, MAX_PAGES) : state.data;
     return {
         ...query,
         state: { ...state, data, status: 'success', error: null, isInvalidated: true },

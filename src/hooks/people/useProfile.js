@@ -1,15 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { listHostedActivities, readProfile, readRecord } from '../../services/people';
 import { queryKeys } from '../../services/queryKeys';
 import { deviceTimeZone } from '../../utils/times';
 import { useOrigin } from '../map/useOrigin';
+import { useDeferredFocus } from '../useDeferredFocus';
 import { usePagedList } from '../usePagedList';
 import { peopleKeys } from './peopleKeys';
 
 // The Profile tab stays mounted, so without this its numbers would never be read again.
 function useQueryOnFocus(options) {
-    return useQuery({ ...options, subscribed: useIsFocused() });
+    return useQuery({ ...options, subscribed: useDeferredFocus() });
 }
 
 export function useProfile(userId) {
