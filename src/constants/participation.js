@@ -25,6 +25,6 @@ export const OBSTACLES = {
     noRollCall: {
         icon: 'checkbox-outline',
         title: "Roll call isn't open",
-        message: `From ${ROLL_CALL_LEAD_MIN} minutes before the start, tick off who came here.`,
+        message: `You can tick people off from ${ROLL_CALL_LEAD_MIN} minutes before the start.`,
     },
 };

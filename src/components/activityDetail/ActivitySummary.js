@@ -1,5 +1,5 @@
 import { isEditable, phaseOf } from '@turnout/rules/activities.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { Card } from '../common/Card';
 import { InlineNotice } from '../common/InlineNotice';
@@ -11,6 +11,8 @@ import { ActivityMap } from './ActivityMap';
 import { FactGrid } from './FactGrid';
 import { HostTools } from './HostTools';
 import { QuickActions } from './QuickActions';
+
+const SHORT_SCREEN = 700;
 
 const PHASE_NOTICES = {
     started: { icon: 'pulse', message: 'Happening now.' },
@@ -25,13 +27,14 @@ const PHASE_NOTICES = {
 /** The top of the screen: a photo or the map, and then all that it takes to decide. */
 export function ActivitySummary({ activity, isWhole }) {
     const now = new Date();
+    const cover = useWindowDimensions().height < SHORT_SCREEN ? styles.lowCover : styles.cover;
     const notice = PHASE_NOTICES[phaseOf(activity, now)];
     return (
         <View>
             {activity.photoUrls.length > 0 ? (
-                <PhotoCollage urls={activity.photoUrls} />
+                <PhotoCollage urls={activity.photoUrls} style={cover} />
             ) : (
-                <ActivityMap activity={activity} />
+                <ActivityMap activity={activity} style={cover} />
             )}
             <Card style={styles.sheet}>
                 <ActivityHeading activity={activity} />
@@ -47,6 +50,8 @@ export function ActivitySummary({ activity, isWhole }) {
 }
 
 const styles = StyleSheet.create({
+    cover: { height: 210 },
+    lowCover: { height: 150 },
     sheet: {
         gap: spacing.md,
         borderRadius: 0,

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useCheer } from '../../hooks/cheers/useCheers';
 import { useMe } from '../../hooks/useMe';
 import { useOnline } from '../../hooks/useOnline';
@@ -11,7 +12,8 @@ export function CheerButton({ activityId, person }) {
     const online = useOnline();
     const { count, mine, toggle } = useCheer(activityId, person?.id ?? null);
     const cheers = plural(count, 'cheer');
-    if (person?.id === me.id) return count > 0 && <FactPill icon="hand-clap" label={cheers} />;
+    if (person?.id === me.id)
+        return count > 0 && <FactPill icon="hand-clap" label={cheers} style={styles.mine} />;
 
     const verb = mine ? 'Cheered' : 'Cheer';
     const action = person ? `${verb} ${person.displayName}` : verb;
@@ -30,3 +32,7 @@ export function CheerButton({ activityId, person }) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    mine: { alignSelf: 'center' },
+});

@@ -68,7 +68,9 @@ export function PillButton({
         >
             <View style={[styles.pill, small && styles.small, wide && styles.wide, paint]}>
                 {loading && <ActivityIndicator aria-hidden size="small" color={colors[ink]} />}
-                {icon && !loading && <Icon name={icon} size={small ? 16 : 20} tone={ink} />}
+                {icon && !loading && (
+                    <Icon name={icon} size={small && label ? 16 : 20} tone={ink} />
+                )}
                 {label ? (
                     <AppText
                         variant={small ? 'label' : 'strong'}

@@ -1,5 +1,4 @@
 import { useActivity } from '../../hooks/activities/useActivity';
-import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { QueryView } from '../common/QueryView';
 import { Sheet } from '../common/Sheet';
@@ -15,9 +14,6 @@ export function PaceGroupSheet({ activityId, onClose }) {
             onClose={onClose}
             footer={<PillButton variant="text" label="Decide later" onPress={onClose} />}
         >
-            <AppText variant="small" tone="quiet">
-                You can switch until the start.
-            </AppText>
             <QueryView query={query} skeleton="row">
                 {(activity) => <PaceGroupList activity={activity} onPicked={onClose} />}
             </QueryView>

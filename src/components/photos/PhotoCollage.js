@@ -8,7 +8,7 @@ import { Tappable } from '../common/Tappable';
 const SEAM = 2;
 
 /** One to four photos: the cover, with the others stacked beside it. Each opens the viewer. */
-export function PhotoCollage({ urls }) {
+export function PhotoCollage({ urls, style }) {
     const navigation = useNavigation();
     const { colors } = useAppTheme();
     const [cover, ...others] = urls.map((url, index) => (
@@ -26,7 +26,7 @@ export function PhotoCollage({ urls }) {
         </Tappable>
     ));
     return (
-        <View style={styles.collage}>
+        <View style={[styles.collage, style]}>
             <View style={others.length > 1 ? styles.wide : styles.fill}>{cover}</View>
             {others.length > 0 && <View style={styles.stack}>{others}</View>}
         </View>
@@ -34,7 +34,7 @@ export function PhotoCollage({ urls }) {
 }
 
 const styles = StyleSheet.create({
-    collage: { height: 220, flexDirection: 'row', gap: SEAM },
+    collage: { flexDirection: 'row', gap: SEAM },
     fill: { flex: 1 },
     wide: { flex: 2 },
     stack: { flex: 1, gap: SEAM },

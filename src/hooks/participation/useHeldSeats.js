@@ -1,12 +1,20 @@
 import { freeHeldSeat, holdSeat } from '../../services/participation';
 import { useConfirm } from '../useConfirm';
 import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useToast } from '../useToast';
 import { useSeatWrite } from './useSeatWrite';
 
 /** A mutation that takes `{ name }`. */
 export function useHoldSeat(activityId, { onHeld }) {
+    const toast = useToast();
     const mutationFn = useIdempotencyKey((body, key) => holdSeat(activityId, body, key));
-    return useSeatWrite({ mutationFn, onSuccess: onHeld });
+    return useSeatWrite({
+        mutationFn,
+        onSuccess() {
+            toast('Seat held');
+            onHeld();
+        },
+    });
 }
 
 /** Gives a function that frees a held seat, once confirmed. */
