@@ -18,3 +18,8 @@ export function removeComment(commentId) {
         validateStatus: (status) => [204, 404].includes(status),
     });
 }
+
+/** For a host: removes the comments that a block hides from them. */
+export function removeBlockedComments(activityId) {
+    return client.delete(`/activities/${activityId}/blocked-comments`);
+}

@@ -119,3 +119,20 @@ test('a cheer shows before the server answers, and can be taken back', async ({
     await expect.poll(() => noticesOf(runner, 'cheer')).toHaveLength(1);
     await screenshot(page, 'cheers-participants');
 });
+
+test('a host removes the comments that a block hides from them', async ({ newPerson, openApp }) => {
+    const [host, pest, bystander] = [await newPerson(), await newPerson(), await newPerson()];
+    const run = await postActivity(host);
+    await comment(pest, run, 'Something rude');
+    await host.post('/blocks', { userId: pest.id });
+    const page = await openApp(host, { path: pathOf(run, 'comments') });
+
+    const notice = page.getByText('Others can still read 1 comment');
+    await expect(notice).toBeVisible();
+    await screenshot(page, 'comments-blocked');
+    await page.getByRole('button', { name: 'Remove' }).click();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+
+    await expect(notice).toBeHidden();
+    expect(await threadOf(bystander, run)).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { useThread } from '../../hooks/comments/useThread';
 import { InlineNotice } from '../common/InlineNotice';
 import { PagedList } from '../common/PagedList';
 import { PillButton } from '../common/PillButton';
+import { BlockedCommentsNotice } from './BlockedCommentsNotice';
 import { CommentRow } from './CommentRow';
 import { ThreadSubject } from './ThreadSubject';
 
@@ -19,7 +20,7 @@ const EMPTY = {
  */
 export function Thread({ activity, from, highlightedId, onMove, onReply, ref }) {
     const thread = useThread(activity.id, from);
-    const { items, pinned, hasNewer, newerFrom } = thread;
+    const { items, pinned, blockedCount, hasNewer, newerFrom } = thread;
     const isGone = from && from === highlightedId && thread.isSuccess && items[0]?.id !== from;
     const hasMoreAbove = hasNewer || (from && pinned.some(({ id }) => id !== from));
 
@@ -27,6 +28,9 @@ export function Thread({ activity, from, highlightedId, onMove, onReply, ref }) 
         <View style={styles.header}>
             <ThreadSubject activity={activity} style={styles.subject} />
             {isGone && <InlineNotice message="That comment is no longer here." />}
+            {blockedCount > 0 && (
+                <BlockedCommentsNotice activityId={activity.id} count={blockedCount} />
+            )}
             {hasMoreAbove && (
                 <PillButton
                     small

@@ -13,12 +13,18 @@ export function useThread(activityId, from = null) {
         queryKey: [...threadKey(activityId), from],
         fetchPage: (cursor) => listComments(activityId, { from, cursor }),
     });
-    const { pinned = [], hasNewer = false, newerFrom = null } = list.data?.pages[0] ?? {};
+    const {
+        pinned = [],
+        blockedCount = 0,
+        hasNewer = false,
+        newerFrom = null,
+    } = list.data?.pages[0] ?? {};
     const unpinned = list.items.filter((item) => !pinned.some(({ id }) => id === item.id));
     return {
         ...list,
         items: from ? list.items : [...pinned, ...unpinned],
         pinned,
+        blockedCount,
         hasNewer,
         newerFrom,
     };
