@@ -40,6 +40,7 @@ test('Acceptance 10: Offline', async ({ newPerson, openApp, server }) => {
     await expectAccessible(page);
 
     await join.click({ force: true });
+    await expect(shown(page, "You're offline")).toBeVisible();
     await leaveAirplaneMode(page);
     await expect(join).toBeEnabled();
     expect(await statusOf(me, run)).toBeNull();
