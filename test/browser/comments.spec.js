@@ -3,7 +3,7 @@ import { comment, threadOf } from '../support/comments.js';
 import { befriend, noticesOf } from '../support/people.js';
 import { enrol, pathOf } from '../support/seats.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
-import { button } from './support/locators.js';
+import { answer, button } from './support/locators.js';
 
 const comments = (page) => page.getByRole('article');
 
@@ -130,8 +130,8 @@ test('a host removes the comments that a block hides from them', async ({ newPer
     const notice = page.getByText('Others can still read 1 comment');
     await expect(notice).toBeVisible();
     await screenshot(page, 'comments-blocked');
-    await page.getByRole('button', { name: 'Remove' }).click();
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+    await button(page, 'Remove').click();
+    await answer(page, 'Remove');
 
     await expect(notice).toBeHidden();
     expect(await threadOf(bystander, run)).toEqual([]);

@@ -51,7 +51,7 @@ export function ActivitySummary({ activity, isWhole }) {
 
 const styles = StyleSheet.create({
     cover: { height: 210 },
-    lowCover: { height: 150 },
+    lowCover: { height: 160 },
     sheet: {
         gap: spacing.md,
         borderRadius: 0,

@@ -27,7 +27,7 @@ export function StatStrip({ stats, style }) {
                         <AppText variant="title" center>
                             {value}
                         </AppText>
-                        <AppText variant="caption" tone="quiet" center>
+                        <AppText variant="caption" tone="quiet" center maxFontSizeMultiplier={1.3}>
                             {label}
                         </AppText>
                     </Cell>

@@ -10,11 +10,6 @@ import { SectionCard } from '../common/SectionCard';
 import { GoingFaces } from './GoingFaces';
 
 const TITLES = { scheduled: "Who's going", completed: 'Who went', cancelled: 'Who had joined' };
-const NOT_YET = {
-    hint: `Opens ${ROLL_CALL_LEAD_MIN} minutes before the start`,
-    disabled: true,
-    right: null,
-};
 
 function describeSeats({ status, goingCount, capacity, heldSeatCount, waitingCount }) {
     const people = plural(goingCount, 'person', 'people');
@@ -28,9 +23,8 @@ function describeSeats({ status, goingCount, capacity, heldSeatCount, waitingCou
 }
 
 function toolsFor(activity, now) {
-    const { myRole, capacity, status } = activity;
+    const { myRole, capacity } = activity;
     const open = isOpen(activity, now);
-    const rollCall = { screen: 'RollCall', icon: 'checkbox-outline', label: 'Roll call' };
     return [
         // The host has this as the screen's main action.
         open &&
@@ -49,8 +43,11 @@ function toolsFor(activity, now) {
                 label: 'Find a substitute',
             },
         myRole &&
-            status !== 'cancelled' &&
-            (isRollCallOpen(activity, now) ? rollCall : { ...rollCall, ...NOT_YET }),
+            isRollCallOpen(activity, now) && {
+                screen: 'RollCall',
+                icon: 'checkbox-outline',
+                label: 'Roll call',
+            },
     ].filter(Boolean);
 }
 
@@ -59,10 +56,10 @@ export function PeopleGoingSection({ activity }) {
     const navigation = useNavigation();
     const open = (screen) => () => navigation.navigate(screen, { activityId: activity.id });
     const now = new Date();
-    const seeAll =
-        activity.myRole && isOpen(activity, now)
-            ? { label: 'Manage', spokenLabel: 'Manage people' }
-            : { label: 'See all', spokenLabel: 'See all people' };
+    const managing = Boolean(activity.myRole) && isOpen(activity, now);
+    const seeAll = managing
+        ? { label: 'Manage', spokenLabel: 'Manage people' }
+        : { label: 'See all', spokenLabel: 'See all people' };
 
     return (
         <SectionCard
@@ -79,6 +76,12 @@ export function PeopleGoingSection({ activity }) {
                     <AppText tone="quiet">You can see who once a host approves you.</AppText>
                 ) : (
                     <GoingFaces activity={activity} />
+                )}
+                {managing && !isRollCallOpen(activity, now) && (
+                    <AppText
+                        variant="caption"
+                        tone="quiet"
+                    >{`Roll call opens ${ROLL_CALL_LEAD_MIN} minutes before the start.`}</AppText>
                 )}
             </View>
             {toolsFor(activity, now).map(({ screen, ...row }) => (

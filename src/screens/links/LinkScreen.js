@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import { EmptyNotice } from '../../components/common/EmptyNotice';
 import { QueryPlaceholder } from '../../components/common/QueryPlaceholder';
 import { Screen } from '../../components/common/Screen';
-import { spacing } from '../../constants/theme';
 import { useLinkTarget } from '../../hooks/links/useLinkTarget';
 
 /** Where a shared link arrives. It gives way to the activity or group, so Back skips it. */
@@ -20,7 +18,7 @@ export function LinkScreen({ navigation, route }) {
     }, [navigation, target, focused]);
 
     return (
-        <Screen title="Shared link">
+        <Screen scroll title="Shared link">
             {query.error?.status === 404 ? (
                 <EmptyNotice
                     icon="unlink-outline"
@@ -32,12 +30,8 @@ export function LinkScreen({ navigation, route }) {
                     }}
                 />
             ) : (
-                <QueryPlaceholder query={query} skeletonStyle={styles.gutter} />
+                <QueryPlaceholder query={query} />
             )}
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    gutter: { padding: spacing.lg },
-});
