@@ -30,7 +30,6 @@ test('a weekly run gets pace groups, and a co-host moves a date, announces it an
 
     await test.step('the host posts the series', async () => {
         const groupAt = (index) => hostPage.getByRole('group', { name: `Pace group ${index + 1}` });
-        await field(hostPage, 'Title').fill('Club 10K');
         await field(hostPage, 'Place name').fill('The fountain');
         await hostPage.getByRole('switch', { name: 'Repeat weekly' }).click();
         await button(hostPage, /^More options/).click();
@@ -40,6 +39,11 @@ test('a weekly run gets pace groups, and a co-host moves a date, announces it an
             await field(groupAt(index), 'Name').fill(label);
             await field(groupAt(index), 'Pace').fill(pace);
         }
+        await button(hostPage, 'Add pace group').click();
+        await field(hostPage, 'Title').fill('Club 10K');
+        await button(hostPage, 'Post').click();
+        await expect(groupAt(3).getByText('Name this group')).toBeInViewport();
+        await button(hostPage, 'Remove pace group 4').click();
         await button(hostPage, 'Post').click();
         await answer(hostPage, 'Meet here');
         await expect(heading(hostPage, 'Other dates')).toBeVisible();

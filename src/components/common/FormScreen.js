@@ -1,3 +1,4 @@
+import { useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
@@ -10,10 +11,22 @@ import { Screen } from './Screen';
  * @param {object} props
  * @param {object} props.form What `useForm` gives.
  * @param {(values: object) => void} props.onSubmit Called once the values are valid.
+ * @param {(submit: Function) => React.ReactNode} [props.renderFooter] Replaces the button.
+ * @param {object} [props.ref] Gets `scrollTo(y)`.
  */
-export function FormScreen({ form, submitLabel, isSaving, onSubmit, children, ...screen }) {
+export function FormScreen({
+    form,
+    submitLabel,
+    isSaving,
+    onSubmit,
+    renderFooter,
+    ref,
+    children,
+    ...screen
+}) {
     const { scrollView, content, faultyFields, scrollToError } = useScrollToError();
     const online = useOnline();
+    useImperativeHandle(ref, () => ({ scrollTo: (y) => scrollView.current.scrollTo({ y }) }));
 
     async function submit() {
         await form.handleSubmit((values) => onSubmit(values))();
@@ -25,13 +38,15 @@ export function FormScreen({ form, submitLabel, isSaving, onSubmit, children, ..
             scroll
             scrollProps={{ ref: scrollView }}
             footer={
-                <PillButton
-                    wide
-                    label={submitLabel}
-                    loading={isSaving}
-                    disabled={!online}
-                    onPress={submit}
-                />
+                renderFooter?.(submit) ?? (
+                    <PillButton
+                        wide
+                        label={submitLabel}
+                        loading={isSaving}
+                        disabled={!online}
+                        onPress={submit}
+                    />
+                )
             }
             {...screen}
         >
