@@ -22,7 +22,7 @@ const DISCS = [
     { sport: 'pickleball', ring: OUTER, angle: 14, width: 0.11 },
 ];
 
-/** A picture of the sports circling Turnout's pin. Its outer rings spill past `size`. */
+/** A picture of the sports circling Turnout's pin. It takes up no room, and spills past `size`. */
 export function SportsOrbit({ size }) {
     const { colors } = useAppTheme();
     const square = (width) => ({ width: width * size, height: width * size });
@@ -35,7 +35,7 @@ export function SportsOrbit({ size }) {
     const white = { backgroundColor: colors.onGradient };
 
     return (
-        <View aria-hidden style={[styles.centred, square(1)]}>
+        <View aria-hidden style={[styles.picture, styles.centred, square(1)]}>
             {RINGS.map((ring) => (
                 <View key={ring} style={[styles.circle, styles.ring, white, square(ring)]} />
             ))}
@@ -64,6 +64,7 @@ export function SportsOrbit({ size }) {
 }
 
 const styles = StyleSheet.create({
+    picture: { position: 'absolute' },
     centred: { alignItems: 'center', justifyContent: 'center' },
     circle: { position: 'absolute', borderRadius: radius.pill },
     ring: { opacity: 0.06 },

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
 import { SectionCard } from '../../components/common/SectionCard';
@@ -12,7 +13,13 @@ export function GroupSettingsScreen({ navigation, route }) {
 
     return (
         <Screen title="Group settings">
-            <GroupView scroll audience="moderators" skeleton="row" query={useGroup(groupId)}>
+            <GroupView
+                scroll
+                contentStyle={styles.content}
+                audience="moderators"
+                skeleton="row"
+                query={useGroup(groupId)}
+            >
                 {(group) => (
                     <>
                         <SectionCard flush title={group.name}>
@@ -47,3 +54,7 @@ export function GroupSettingsScreen({ navigation, route }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
+});

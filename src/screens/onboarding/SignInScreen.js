@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
@@ -12,13 +13,16 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useSession } from '../../hooks/useSession';
 import { ApiError } from '../../services/ApiError';
 
+const SMALLEST_ORBIT = 96;
+
 const explain = (error) =>
     error instanceof ApiError ? error.message : "Google sign-in didn't work. Try again.";
 
 export function SignInScreen() {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
-    const { width, height } = useWindowDimensions();
+    const { width } = useWindowDimensions();
+    const [orbitSize, setOrbitSize] = useState(SMALLEST_ORBIT);
     const { signIn } = useSession();
     const { mutate, error, isPending } = useMutation({ mutationFn: signIn });
     const start = () => mutate();
@@ -28,7 +32,12 @@ export function SignInScreen() {
             <StatusBar style="light" />
             <ScrollView bounces={false} contentContainerStyle={styles.page}>
                 <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
-                    <SportsOrbit size={Math.min(width * 0.88, height * 0.4)} />
+                    <View
+                        style={[styles.stage, { maxHeight: width * 0.88 }]}
+                        onLayout={({ nativeEvent }) => setOrbitSize(nativeEvent.layout.height)}
+                    >
+                        <SportsOrbit size={orbitSize} />
+                    </View>
                     <AppText
                         role="heading"
                         variant="display"
@@ -81,6 +90,8 @@ const styles = StyleSheet.create({
         padding: spacing.xl,
         overflow: 'hidden',
     },
+    // The picture takes the height that the words and the button leave.
+    stage: { flexGrow: 1, minHeight: SMALLEST_ORBIT, alignSelf: 'stretch', alignItems: 'center' },
     wordmark: { marginTop: spacing.xl, fontSize: 56, lineHeight: 68, letterSpacing: -2 },
     promise: { maxWidth: 220 },
     panel: {
