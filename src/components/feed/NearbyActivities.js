@@ -9,6 +9,11 @@ export function NearbyActivities({ onCreate }) {
     const { sport, radius, date } = useFeedFilters().filters;
     const list = useNearbyActivities();
     const narrowed = sport !== null || date !== null || radius < DEFAULT_FILTERS.radius;
+
+    function catchUpAtTop({ nativeEvent }) {
+        if (nativeEvent.contentOffset.y < 1) list.catchUp();
+    }
+
     return (
         <>
             <FeedFilters />
@@ -17,7 +22,7 @@ export function NearbyActivities({ onCreate }) {
                 key={`${sport} ${radius} ${date}`}
                 underButton
                 list={list}
-                onStartReached={list.catchUp}
+                onScroll={catchUpAtTop}
                 empty={{
                     icon: 'run-fast',
                     title: 'No activities nearby yet',
