@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Card } from '../../components/common/Card';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
@@ -19,6 +20,8 @@ export function ProfileScreen({ navigation }) {
     const { friendCount = UNKNOWN, hostedCount = UNKNOWN } = useProfile(me.id).data ?? {};
     const { activityCount = UNKNOWN } = useRecord().data ?? {};
     const requestCount = useIncomingRequestCount();
+    // The first visit shows the card without waiting for the long menus.
+    const hasOpened = useDeferredValue(true, false);
     const open = (screen, params) => () => navigation.navigate(screen, params);
     const stats = [
         {
@@ -48,34 +51,46 @@ export function ProfileScreen({ navigation }) {
                 />
                 <MenuRow icon="bar-chart-outline" label="My record" onPress={open('Record')} />
             </Card>
-            <SectionCard flush title="Settings">
-                <MenuRow
-                    icon="notifications-outline"
-                    label="Notification settings"
-                    onPress={open('NotificationSettings')}
-                />
-                <MenuRow
-                    icon="calendar-outline"
-                    label="Calendar subscription"
-                    onPress={open('CalendarSubscription')}
-                />
-                <AppearanceRow />
-            </SectionCard>
-            <SectionCard flush title="Privacy and safety">
-                <MenuRow icon="ban-outline" label="Blocked list" onPress={open('Blocked')} />
-                <MenuRow icon="eye-off-outline" label="Hidden items" onPress={open('Hidden')} />
-                <PublicPageRows />
-            </SectionCard>
-            <SectionCard flush title="Account">
-                <DownloadDataRow />
-                <SignOutRow />
-                <MenuRow
-                    danger
-                    icon="trash-outline"
-                    label="Delete account"
-                    onPress={open('DeleteAccount')}
-                />
-            </SectionCard>
+            {hasOpened && (
+                <>
+                    <SectionCard flush title="Settings">
+                        <MenuRow
+                            icon="notifications-outline"
+                            label="Notification settings"
+                            onPress={open('NotificationSettings')}
+                        />
+                        <MenuRow
+                            icon="calendar-outline"
+                            label="Calendar subscription"
+                            onPress={open('CalendarSubscription')}
+                        />
+                        <AppearanceRow />
+                    </SectionCard>
+                    <SectionCard flush title="Privacy and safety">
+                        <MenuRow
+                            icon="ban-outline"
+                            label="Blocked list"
+                            onPress={open('Blocked')}
+                        />
+                        <MenuRow
+                            icon="eye-off-outline"
+                            label="Hidden items"
+                            onPress={open('Hidden')}
+                        />
+                        <PublicPageRows />
+                    </SectionCard>
+                    <SectionCard flush title="Account">
+                        <DownloadDataRow />
+                        <SignOutRow />
+                        <MenuRow
+                            danger
+                            icon="trash-outline"
+                            label="Delete account"
+                            onPress={open('DeleteAccount')}
+                        />
+                    </SectionCard>
+                </>
+            )}
         </Screen>
     );
 }
