@@ -1,6 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { useOnline } from '../../hooks/useOnline';
 import { InlineNotice } from '../common/InlineNotice';
+import { OfflineNotice } from '../common/OfflineNotice';
 import { PillButton } from '../common/PillButton';
 import { PlanLine } from './PlanLine';
 
@@ -14,13 +15,7 @@ export function SaveBar({ label, saving: { isPending, error }, onPress }) {
     const failed = online && Boolean(error) && !besideAField;
     return (
         <>
-            {!online && (
-                <InlineNotice
-                    tone="warning"
-                    icon="cloud-offline-outline"
-                    message="You're offline"
-                />
-            )}
+            {!online && <OfflineNotice />}
             {failed && <InlineNotice tone="error" message={error.message} />}
             {online && !failed && <PlanLine />}
             <PillButton

@@ -8,6 +8,7 @@ import { useMentionInput } from '../../hooks/comments/useMentionInput';
 import { useOnline } from '../../hooks/useOnline';
 import { AppText } from '../common/AppText';
 import { InlineNotice } from '../common/InlineNotice';
+import { OfflineNotice } from '../common/OfflineNotice';
 import { RoundIconButton } from '../common/RoundIconButton';
 import { SwitchRow } from '../common/SwitchRow';
 import { TextBox } from '../common/TextBox';
@@ -41,13 +42,7 @@ export function Composer({ activity, compose, replyTo, onSent, ref }) {
     const label = isAnnouncement ? 'Write an announcement' : 'Add a comment';
     return (
         <>
-            {!online && (
-                <InlineNotice
-                    tone="warning"
-                    icon="cloud-offline-outline"
-                    message="You're offline"
-                />
-            )}
+            {!online && <OfflineNotice />}
             {online && problem && <InlineNotice tone="error" message={problem} />}
             {suggesting && <MentionSuggestions typed={typed} onChoose={finish} />}
             {online && activity.myRole && !suggesting && (
