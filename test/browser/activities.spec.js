@@ -1,5 +1,6 @@
 import { addDays } from '@turnout/rules/series.js';
 import { postActivity } from '../support/activities.js';
+import { createGroup, groupPath } from '../support/groups.js';
 import { datesOf, postSeries } from '../support/series.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
 import { answer, button, field, heading } from './support/locators.js';
@@ -144,4 +145,28 @@ test('a host renames all future dates, and extends the series', async ({ newPers
     await expect(page.getByText(/^Extended until/)).toBeVisible();
     const titles = (await datesOf(host, second.seriesId)).map(({ title }) => title);
     expect(titles).toEqual(['Morning run', ...Array(6).fill('Long run')]);
+});
+
+test('an activity is shared to a group, hidden and brought back', async ({
+    newPerson,
+    openApp,
+}) => {
+    const [host, me] = [await newPerson(), await newPerson()];
+    const run = await postActivity(host);
+    const group = await createGroup(me);
+    const page = await openApp(me);
+    const card = page.getByRole('article', { name: run.title });
+    await card.getByText(run.title).click();
+
+    await button(page, 'More actions').click();
+    await button(page, 'Share to group').click();
+    await page.getByRole('button', { name: group.name }).click();
+    await expect(page.getByText(`Shared to ${group.name}`)).toBeVisible();
+    expect(await me.list(groupPath(group, 'activities'))).toMatchObject([{ id: run.id }]);
+
+    await button(page, 'More actions').click();
+    await button(page, 'Hide').click();
+    await expect(heading(page, 'No activities nearby yet')).toBeVisible();
+    await button(page, 'Undo').click();
+    await expect(card).toBeVisible();
 });
