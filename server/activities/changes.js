@@ -1,15 +1,15 @@
 // Route options for a change to the activity `:id`. Each change is called as
 // `change(tx, viewer, activityId, input)`, where `input` holds the body and the other parameters.
 import { activityDetail } from '@turnout/rules/activities.js';
-import { readActivity } from '../activities/detail.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { readActivity } from './detail.js';
 
 function changeRoute(change, schema, response, answer) {
     return {
         schema: { params: idParams('id'), response, ...schema },
         async handler(request, reply) {
             const { viewer, body } = request;
-const { id, ...params } = request.params;
+            const { id, ...params } = request.params;
             const work = async (tx) => {
                 await change(tx, viewer, id, { ...body, ...params });
                 return answer?.(tx, viewer, id);

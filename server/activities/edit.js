@@ -33,6 +33,23 @@ const changing = (edits, names) =>
         names.some((name) => !isDeepStrictEqual(before[name], after[name])),
     );
 
+/** What `columns` make of each date in scope. `move` carries a new start to the later ones. */
+function planEdits({ activity, dates, toTheEnd }, columns) {
+    const edited = { ...activity, ...columns, editedAlone: !toTheEnd };
+    const move = (columns.startAt || columns.timeZone) && moveBetween(activity, edited);
+    const follow = (date) => ({
+        ...date,
+        ...columns,
+        startAt: move ? movedStart(date, move) : date.startAt,
+        editedAlone: date.editedAlone || !toTheEnd,
+    });
+    const edits = dates.map((before) => ({
+        before,
+        after: before.id === activity.id ? edited : follow(before),
+    }));
+    return { edited, move, edits };
+}
+
 async function checkEdits(tx, viewer, activity, edits) {
     for (const { after } of changing(edits, AUDIENCE_FIELDS)) {
         requireAudienceRights(activity);
@@ -90,7 +107,8 @@ async function settlePeople(tx, viewer, edits, columns) {
 
 /** Writes the fields that changed to one date, or to it and the later ones, in place. */
 export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
-    const { activity, dates, toTheEnd } = await lockScope(tx, viewer, activityId, scope);
+    const locked = await lockScope(tx, viewer, activityId, scope);
+    const { activity, toTheEnd } = locked;
     const phase = phaseOf(activity, tx.now());
     if (REFUSALS[phase]) throw conflict(phase, REFUSALS[phase]);
 
@@ -103,16 +121,7 @@ export async function editActivity(tx, viewer, activityId, { scope, ...sent }) {
         tx.now(),
         activity,
     );
-    const edited = { ...activity, ...columns, editedAlone: !toTheEnd };
-    const move = (columns.startAt || columns.timeZone) && moveBetween(activity, edited);
-    const edits = dates.map((before) => {
-        if (before.id === activityId) return { before, after: edited };
-        const startAt = move ? movedStart(before, move) : before.startAt;
-        return {
-            before,
-            after: { ...before, ...columns, startAt, editedAlone: before.editedAlone || !toTheEnd },
-        };
-    });
+    const { edited, move, edits } = planEdits(locked, columns);
     await checkEdits(tx, viewer, activity, edits);
     const postpones = phase === 'started' && columns.startAt;
     if (postpones) await requirePostponable(tx, edited);

@@ -1,5 +1,6 @@
 import { session, signInRequest } from '@turnout/rules/people.js';
 import { noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { verifyIdToken } from './google.js';
 import { closeSession, openSession } from './sessions.js';
 
@@ -24,9 +25,6 @@ export async function authRoutes(app) {
     app.delete(
         '/auth/session',
         { config: { access: 'account' }, schema: { summary: 'Sign out', response: noContent } },
-        async (request, reply) => {
-            await request.write((tx) => closeSession(tx, request.viewer));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer }) => closeSession(tx, viewer)),
     );
 }

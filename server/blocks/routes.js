@@ -2,6 +2,7 @@ import { otherPerson } from '@turnout/rules/friends.js';
 import { pageOf, pageQuery } from '@turnout/rules/paging.js';
 import { person } from '@turnout/rules/people.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { blockPerson, listBlocked, unblockPerson } from './blocks.js';
 
 export async function blockRoutes(app) {
@@ -20,21 +21,15 @@ export async function blockRoutes(app) {
     app.post(
         '/blocks',
         { schema: { summary: 'Block someone', body: otherPerson, response: noContent } },
-        async (request, reply) => {
-            const { userId } = request.body;
-            await request.write((tx) => blockPerson(tx, request.viewer, userId), {
-                alsoLock: userId,
-            });
-            return reply.status(204).send();
-        },
+        writeOnly(
+            (tx, { viewer, body }) => blockPerson(tx, viewer, body.userId),
+            ({ body }) => body.userId,
+        ),
     );
 
     app.delete(
         '/blocks/:userId',
         { schema: { summary: 'Unblock someone', params: idParams('userId'), response: noContent } },
-        async (request, reply) => {
-            await request.write((tx) => unblockPerson(tx, request.viewer, request.params.userId));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, params }) => unblockPerson(tx, viewer, params.userId)),
     );
 }

@@ -8,6 +8,7 @@ import {
 import { pageOf } from '@turnout/rules/paging.js';
 import { thenDone } from '../activities/changes.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { countCheers, giveCheer, listCheers, withdrawCheer } from './cheers.js';
 
 export async function cheerRoutes(app) {
@@ -53,12 +54,8 @@ export async function cheerRoutes(app) {
                 response: noContent,
             },
         },
-        async (request, reply) => {
-            const { viewer, params, query, body } = request;
-            await request.write((tx) =>
-                withdrawCheer(tx, viewer, params.id, { ...query, ...body }),
-            );
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, params, query, body }) =>
+            withdrawCheer(tx, viewer, params.id, { ...query, ...body }),
+        ),
     );
 }

@@ -2,6 +2,7 @@ import { comment, newComment, threadPage, threadQuery } from '@turnout/rules/com
 import { thenDone } from '../activities/changes.js';
 import { createOnce, idempotencyHeaders } from '../http/idempotency.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { postComment } from './comments.js';
 import { removeBlockedComments, removeComment } from './removal.js';
 import { readOwnComment, readThread } from './thread.js';
@@ -51,9 +52,6 @@ export async function commentRoutes(app) {
     app.delete(
         '/comments/:id',
         { schema: { summary: 'Remove a comment', params: idParams('id'), response: noContent } },
-        async (request, reply) => {
-            await request.write((tx) => removeComment(tx, request.viewer, request.params.id));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, params }) => removeComment(tx, viewer, params.id)),
     );
 }

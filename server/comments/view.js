@@ -1,6 +1,6 @@
 import { canSee, isInsider } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
-import { personJson } from '../people/person.js';
+import { personById } from '../people/person.js';
 import { areFriends, hasHidden, seesPerson } from '../people/relations.js';
 
 /** Whether the comment `c` is shown to a viewer who may read its thread. */
@@ -37,7 +37,7 @@ export function selectComments(viewerId, where) {
     return sql`
         select c.id, c.seq, c.activity_id, c.author_id, c.body, c.is_announcement, c.hidden,
             c.created_at,
-            (select ${personJson('u')} from users u where u.id = c.author_id) as author,
+            ${personById(sql`c.author_id`)} as author,
             ${areFriends(viewerId, sql`c.author_id`)} as author_is_friend,
             coalesce(mentioned.ids, '{}') as mentions,
             coalesce(mentioned.handles, '{}') as mention_handles

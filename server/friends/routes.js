@@ -8,6 +8,7 @@ import {
 import { pageOf } from '@turnout/rules/paging.js';
 import { person } from '@turnout/rules/people.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { listFriends } from './friendList.js';
 import {
     acceptFriendship,
@@ -47,13 +48,10 @@ export async function friendRoutes(app) {
                 response: noContent,
             },
         },
-        async (request, reply) => {
-            const { userId } = request.params;
-            await request.write((tx) => removeFriend(tx, request.viewer, userId), {
-                alsoLock: userId,
-            });
-            return reply.status(204).send();
-        },
+        writeOnly(
+            (tx, { viewer, params }) => removeFriend(tx, viewer, params.userId),
+            ({ params }) => params.userId,
+        ),
     );
 
     app.get(

@@ -3,6 +3,7 @@ import { activityListQuery } from '@turnout/rules/feed.js';
 import { newShare } from '@turnout/rules/groups.js';
 import { pageOf } from '@turnout/rules/paging.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { listGroupActivities } from './activities.js';
 import { shareActivity, unshareActivity } from './shares.js';
 
@@ -31,11 +32,9 @@ export async function groupActivityRoutes(app) {
                 response: noContent,
             },
         },
-        async (request, reply) => {
-            const { viewer, params, body } = request;
-            await request.write((tx) => shareActivity(tx, viewer, params.id, body.groupId));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, params, body }) =>
+            shareActivity(tx, viewer, params.id, body.groupId),
+        ),
     );
 
     app.delete(
@@ -47,10 +46,8 @@ export async function groupActivityRoutes(app) {
                 response: noContent,
             },
         },
-        async (request, reply) => {
-            const { viewer, params } = request;
-            await request.write((tx) => unshareActivity(tx, viewer, params.id, params.groupId));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, params }) =>
+            unshareActivity(tx, viewer, params.id, params.groupId),
+        ),
     );
 }

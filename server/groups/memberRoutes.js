@@ -2,17 +2,16 @@ import { peopleQuery } from '@turnout/rules/friends.js';
 import { groupMember, roleChange } from '@turnout/rules/groups.js';
 import { pageOf } from '@turnout/rules/paging.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { approveRequest, declineRequest } from './joining.js';
 import { changeRole, listMembers, removeMember } from './members.js';
 
 /** A handler that changes one person's place in a group, while none of their own writes runs. */
-const onMember = (change) => async (request, reply) => {
-    const { id, userId } = request.params;
-    await request.write((tx) => change(tx, request.viewer, id, userId, request.body), {
-        alsoLock: userId,
-    });
-    return reply.status(204).send();
-};
+const onMember = (change) =>
+    writeOnly(
+        (tx, { viewer, params, body }) => change(tx, viewer, params.id, params.userId, body),
+        ({ params }) => params.userId,
+    );
 
 export async function memberRoutes(app) {
     const schema = { params: idParams('id', 'userId'), response: noContent };

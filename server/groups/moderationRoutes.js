@@ -1,6 +1,7 @@
 import { queueItem, queueQuery } from '@turnout/rules/groups.js';
 import { pageOf } from '@turnout/rules/paging.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { listQueue, settleComment } from './moderation.js';
 
 const VERDICTS = {
@@ -26,13 +27,9 @@ export async function moderationRoutes(app) {
         app.post(
             `/groups/:id/moderation/comments/:commentId/${verdict}`,
             { schema: { summary, params: idParams('id', 'commentId'), response: noContent } },
-            async (request, reply) => {
-                const { id, commentId } = request.params;
-                await request.write((tx) =>
-                    settleComment(tx, request.viewer, id, commentId, status),
-                );
-                return reply.status(204).send();
-            },
+            writeOnly((tx, { viewer, params }) =>
+                settleComment(tx, viewer, params.id, params.commentId, status),
+            ),
         );
     }
 }

@@ -1,6 +1,7 @@
 import { hiddenItem, hideTarget } from '@turnout/rules/hides.js';
 import { pageOf, pageQuery } from '@turnout/rules/paging.js';
 import { noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { hide, listHidden, unhide } from './hides.js';
 
 export async function hideRoutes(app) {
@@ -25,18 +26,12 @@ export async function hideRoutes(app) {
                 response: noContent,
             },
         },
-        async (request, reply) => {
-            await request.write((tx) => hide(tx, request.viewer, request.body));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, body }) => hide(tx, viewer, body)),
     );
 
     app.delete(
         '/hides/:targetType/:targetId',
         { schema: { summary: 'Show something again', params: hideTarget, response: noContent } },
-        async (request, reply) => {
-            await request.write((tx) => unhide(tx, request.viewer, request.params));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, params }) => unhide(tx, viewer, params)),
     );
 }

@@ -19,3 +19,14 @@ export function serializeWrites(app) {
         });
     });
 }
+
+/**
+ * A handler that runs `change(tx, request)` as a write and answers 204. `otherPersonIn(request)`
+ * gives its `alsoLock`.
+ */
+export function writeOnly(change, otherPersonIn) {
+    return async (request, reply) => {
+        await request.write((tx) => change(tx, request), { alsoLock: otherPersonIn?.(request) });
+        return reply.status(204).send();
+    };
+}

@@ -6,6 +6,7 @@ import {
     notificationsRead,
 } from '@turnout/rules/notifications.js';
 import { noContent } from '../http/schemas.js';
+import { writeOnly } from '../http/writes.js';
 import { listNotifications, markRead } from './inbox.js';
 import { changeNotificationSettings, readNotificationSettings } from './settings.js';
 
@@ -31,10 +32,7 @@ export async function notificationRoutes(app) {
                 response: noContent,
             },
         },
-        async (request, reply) => {
-            await request.write((tx) => markRead(tx, request.viewer, request.body));
-            return reply.status(204).send();
-        },
+        writeOnly((tx, { viewer, body }) => markRead(tx, viewer, body)),
     );
 
     const response = { 200: notificationSettings };

@@ -1,6 +1,6 @@
 import { canSee, managingRole } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
-import { personJson } from '../people/person.js';
+import { personById } from '../people/person.js';
 import { hasBlocked, seesPerson } from '../people/relations.js';
 
 const SPAN = sql`tstzrange(a.start_at, ends_at(a.start_at, a.duration_min))`;
@@ -9,9 +9,7 @@ function paceGroups(viewerId) {
     return sql`array_to_json(array(
         select json_build_object(
             'id', g.id, 'label', g.label, 'pace', g.pace,
-            'leader', (
-                select ${personJson('u')} from users u
-                where u.id = g.leader_id and sight.insider and ${seesPerson(viewerId, 'u')}),
+            'leader', ${personById(sql`g.leader_id`, sql`sight.insider and ${seesPerson(viewerId, 'u')}`)},
             'goingCount', (
                 select count(*) from participations where pace_group_id = g.id and status = 'going'))
         from pace_groups g where g.activity_id = a.id order by g.position))`;

@@ -1,5 +1,5 @@
 // A person's public fields, from the `users` row with the given alias.
-import { raw } from '../database/sql.js';
+import { raw, sql } from '../database/sql.js';
 
 /** As columns, for a list of people. */
 export function personColumns(alias) {
@@ -11,4 +11,9 @@ export function personJson(alias) {
     return raw(`json_build_object(
         'id', ${alias}.id, 'handle', ${alias}.handle, 'displayName', ${alias}.display_name,
         'photoUrl', photo_url(${alias}.photo_id))`);
+}
+
+/** The same by id, or null where they fail `condition`, which reads them as `u`. */
+export function personById(userId, condition = sql`true`) {
+    return sql`(select ${personJson('u')} from users u where u.id = ${userId} and ${condition})`;
 }

@@ -3,14 +3,11 @@
 import { canSee, isInsider, knownPlace } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
 import { NEEDS_ANSWER, SENDER_WAITS } from '../friends/status.js';
-import { personColumns, personJson } from '../people/person.js';
+import { personById, personColumns, personJson } from '../people/person.js';
 import { seesPerson } from '../people/relations.js';
 
 /** Someone else as the viewer sees them, or null. */
-function person(me, userId) {
-    return sql`(
-        select ${personJson('u')} from users u where u.id = ${userId} and ${seesPerson(me, 'u')})`;
-}
+const person = (me, userId) => personById(userId, seesPerson(me, 'u'));
 
 function knownActivity(me, activityId) {
     const place = knownPlace(isInsider(me), {});

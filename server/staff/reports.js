@@ -1,6 +1,6 @@
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
-import { personJson } from '../people/person.js';
+import { personById } from '../people/person.js';
 import { REPORTED_CONTENT } from './content.js';
 
 const REPORTS_SHOWN_PER_TARGET = 20;
@@ -11,11 +11,9 @@ const FILING_KEYS = [
 const OLDEST_FIRST = pagedBy(FILING_KEYS);
 const NEWEST_FIRST = pagedBy(FILING_KEYS, 'desc');
 
-const person = (userId) => sql`(select ${personJson('u')} from users u where u.id = ${userId})`;
-
 const COLUMNS = sql`
-    r.*, ${person(sql`r.reporter_id`)} as reporter,
-    ${person(sql`r.reported_user_id`)} as reported_user, ${REPORTED_CONTENT} as content`;
+    r.*, ${personById(sql`r.reporter_id`)} as reporter,
+    ${personById(sql`r.reported_user_id`)} as reported_user, ${REPORTED_CONTENT} as content`;
 
 export function readReport(db, reportId) {
     return db.one(sql`select ${COLUMNS} from reports r where r.id = ${reportId}`);
@@ -37,7 +35,7 @@ export async function listReportedTargets(db, page) {
         select ${COLUMNS}, (select count(*) ${onTheSameTarget}) as report_count,
             array_to_json(array(
                 select json_build_object(
-                    'reporter', ${person(sql`fellow.reporter_id`)}, 'reason', fellow.reason,
+                    'reporter', ${personById(sql`fellow.reporter_id`)}, 'reason', fellow.reason,
                     'note', fellow.note, 'reportedText', fellow.reported_text,
                     'createdAt', fellow.created_at)
                 ${onTheSameTarget}

@@ -3,7 +3,7 @@ import { WebSocket } from 'ws';
 
 const PATIENCE_MS = 20_000;
 
-export const socketUrl = (server, token) => `${server.url.replace('http', 'ws')}/ws?token=${token}`;
+const socketUrl = (server, token) => `${server.url.replace('http', 'ws')}/ws?token=${token}`;
 
 /**
  * A person's open socket. `frames` holds what has arrived, `next(type)` takes the first frame of a

@@ -1,39 +1,20 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
-import { idsOf, postActivity } from '../../support/activities.js';
+import { idsOf } from '../../support/activities.js';
 import { createGroup } from '../../support/groups.js';
 import { noticesOf, signUpMany } from '../../support/people.js';
-import { uploadPhoto } from '../../support/photos.js';
 import { datesOf } from '../../support/series.js';
 import { startTestServer } from '../../support/server.js';
+import { tuesdays } from './tuesdays.js';
 
 const server = await startTestServer();
 beforeEach(() => server.clock.set('2027-03-01T12:00:00Z'));
 
-/** Tuesdays at 18:00 in Chicago, 2 to 23 March. The clocks go forward on the 14th. */
-async function tuesdays(fieldsFor = () => ({})) {
-    const [host, guest] = await signUpMany(server, 2);
-    const { seriesId } = await postActivity(host, {
-        startAt: '2027-03-02T18:00:00-06:00',
-        recurrence: { weekdays: [2], untilDate: '2027-03-23' },
-        ...(await fieldsFor(host, guest)),
-    });
-    const ids = idsOf(await datesOf(host, seriesId));
-    return {
-        host,
-        guest,
-        seriesId,
-        ids,
-        week: (number) => `/activities/${ids[number - 1]}`,
-        each: async (field) => (await datesOf(host, seriesId)).map((date) => date[field]),
-    };
-}
-
 const short = (starts) => starts.map((start) => start.slice(5, 16));
 
 test('moving all future dates keeps ids and seats, and tells a member once', async () => {
-    const { host, guest, ids, week, each } = await tuesdays();
+    const { host, guest, ids, week, each } = await tuesdays(server);
     for (const number of [2, 3]) await guest.post(`${week(number)}/join`);
 
     const move = { startAt: '2027-03-02T19:00:00-06:00', scope: 'future' };
@@ -54,7 +35,7 @@ test('moving all future dates keeps ids and seats, and tells a member once', asy
 });
 
 test('all future moves by whole days, and leaves earlier dates, other fields and cancellations', async () => {
-    const { host, week, each } = await tuesdays();
+    const { host, week, each } = await tuesdays(server);
     await host.post(`${week(3)}/cancel`);
     await host.patch(week(4), { title: 'Season finale' });
 
@@ -76,7 +57,7 @@ test('all future moves by whole days, and leaves earlier dates, other fields and
 });
 
 test('a capacity that a later date has outgrown changes no date', async () => {
-    const { host, week, each } = await tuesdays();
+    const { host, week, each } = await tuesdays(server);
     for (const person of await signUpMany(server, 2)) await person.post(`${week(3)}/join`);
 
     await assert.rejects(host.patch(week(1), { capacity: 2, scope: 'future' }), {
@@ -86,7 +67,7 @@ test('a capacity that a later date has outgrown changes no date', async () => {
 });
 
 test('cancelling all future spares earlier dates, and tells a member once', async () => {
-    const { host, guest, week, each } = await tuesdays();
+    const { host, guest, week, each } = await tuesdays(server);
     for (const number of [1, 3, 4]) await guest.post(`${week(number)}/join`);
 
     const { series } = await host.post(`${week(2)}/cancel`, { scope: 'future' });
@@ -96,7 +77,7 @@ test('cancelling all future spares earlier dates, and tells a member once', asyn
 });
 
 test('a series lists only the dates that the viewer can see, and is otherwise unknown', async () => {
-    const { host, guest, seriesId, ids, week } = await tuesdays();
+    const { host, guest, seriesId, ids, week } = await tuesdays(server);
     for (const number of [3, 4]) await guest.post(`${week(number)}/join`);
     const narrowing = { visibility: 'friends', scope: 'future' };
     assert.deepEqual(await host.get(`${week(2)}/audience-loss`, narrowing), { count: 1 });
@@ -112,7 +93,7 @@ test('a series lists only the dates that the viewer can see, and is otherwise un
 });
 
 test('extending follows the series as edited, not a date that was changed alone', async () => {
-    const { host, seriesId, week, each } = await tuesdays(() => ({
+    const { host, seriesId, week, each } = await tuesdays(server, () => ({
         paceGroups: [{ label: 'Steady', pace: '6:00/km' }],
     }));
     await host.patch(week(2), {
@@ -137,7 +118,7 @@ test('extending follows the series as edited, not a date that was changed alone'
 });
 
 test('only the host extends, to at most 26 weeks from today, and never into the past', async () => {
-    const { host, guest, seriesId, each } = await tuesdays();
+    const { host, guest, seriesId, each } = await tuesdays(server);
     const path = `/series/${seriesId}/extend`;
     server.clock.set('2027-04-07T00:30:00Z');
 
@@ -153,7 +134,7 @@ test('only the host extends, to at most 26 weeks from today, and never into the 
 });
 
 test('a host who has left the group cannot add dates to it', async () => {
-    const { host, seriesId, each } = await tuesdays(async (member, owner) => ({
+    const { host, seriesId, each } = await tuesdays(server, async (member, owner) => ({
         groupId: (await createGroup(owner, { members: [member] })).id,
         visibility: 'group',
     }));
@@ -162,7 +143,7 @@ test('a host who has left the group cannot add dates to it', async () => {
 });
 
 test('the host is told once before a series runs out, unless they ended it', async () => {
-    const [running, ended] = [await tuesdays(), await tuesdays()];
+    const [running, ended] = [await tuesdays(server), await tuesdays(server)];
     await ended.host.post(`${ended.week(4)}/cancel`, { scope: 'future' });
     async function noticesOn(date) {
         server.clock.set(date);
@@ -176,50 +157,4 @@ test('the host is told once before a series runs out, unless they ended it', asy
     await running.host.post(`/series/${running.seriesId}/extend`, { untilDate: '2027-04-20' });
     assert.equal((await noticesOn('2027-04-12')).length, 2);
     assert.deepEqual(await noticesOf(ended.host, 'series_ending'), []);
-});
-
-test('sending the whole form for all future writes only what changed in it', async () => {
-    const { host, week } = await tuesdays();
-    const own = await host.patch(week(3), {
-        title: 'Hill repeats',
-        startAt: '2027-03-16T07:00:00-05:00',
-        visibility: 'friends',
-        photoUrls: [await uploadPhoto(host)],
-    });
-
-    await host.patch(week(2), { ...(await host.get(week(2))), capacity: 8, scope: 'future' });
-
-    const edited = await host.get(week(3));
-    assert.deepEqual(edited, { ...own, capacity: 8, updatedAt: edited.updatedAt });
-});
-
-test('a pin that moves due north is written whole to a date with a pin of its own', async () => {
-    const { host, week, each } = await tuesdays(() => ({ lat: 41, lng: -87 }));
-    await host.patch(week(3), { lat: 40, lng: -86 });
-
-    await host.patch(week(2), { lat: 42, lng: -87, scope: 'future' });
-
-    assert.deepEqual(await each('lng'), [-87, -87, -87, -87]);
-});
-
-test('a move back past an earlier date leaves that date alone, even if sent twice', async () => {
-    const { host, week } = await tuesdays();
-    const { title, startAt } = await host.get(week(2));
-    const move = { title: 'Monday run', startAt: '2027-03-08T07:00:00-06:00', scope: 'future' };
-
-    await Promise.all([host.patch(week(3), move), host.patch(week(3), move)]);
-
-    const earlier = await host.get(week(2));
-    assert.deepEqual([earlier.title, earlier.startAt], [title, startAt]);
-    assert.equal((await host.get(week(4))).startAt, '2027-03-15T12:00:00.000Z');
-});
-
-test('a new time zone for all future keeps one local clock time, in an extension too', async () => {
-    const { host, seriesId, week, each } = await tuesdays();
-
-    await host.patch(week(1), { timeZone: 'America/Phoenix', scope: 'future' });
-    await host.post(`/series/${seriesId}/extend`, { untilDate: '2027-03-30' });
-
-    const clockTimes = (await each('startAt')).map((startAt) => startAt.slice(11, 16));
-    assert.deepEqual(clockTimes, Array(5).fill('00:00'));
 });
