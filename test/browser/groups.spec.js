@@ -87,3 +87,22 @@ test('a person starts a club, runs it and hands it on', async ({ newPerson, open
         memberCount: 1,
     });
 });
+
+test('someone who joins is counted on the way back to the group and the list', async ({
+    newPerson,
+    openApp,
+}) => {
+    const [owner, joiner] = await Promise.all([newPerson(), newPerson()]);
+    const group = await createGroup(owner);
+    const page = await openApp(owner, { path: '/groups' });
+    const members = page.getByRole('button', { name: /^2 members/ });
+    const back = page.getByRole('button', { name: 'Back' });
+    await page.getByRole('button', { name: group.name }).click();
+    await page.getByRole('button', { name: 'Invite people' }).click();
+
+    await joiner.post(groupPath(group, 'join'));
+    await back.click();
+    await expect(members).toBeVisible();
+    await back.click();
+    await expect(page.getByRole('article').locator(members)).toBeVisible();
+});

@@ -68,6 +68,12 @@ const ONBOARDING = {
     },
 };
 
+/** Runs in the page, where the app takes it for the browser's Forward button. */
+function goWithoutReload(path) {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+}
+
 async function inspect(page, name, shows) {
     await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -109,10 +115,14 @@ test('with the longest names, every screen is accessible and fits a narrow phone
     test.setTimeout(300_000);
     const { me, ids } = await fillWithLongNames(server, newPerson);
     const page = await openApp(me);
+    await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
 
     for (const [name, { path, taps = [], shows }] of Object.entries(VISITS)) {
         await test.step(name, async () => {
-            await page.goto(path.replace(/:(\w+)/g, (_, param) => ids[param]));
+            await page.evaluate(
+                goWithoutReload,
+                path.replace(/:(\w+)/g, (_, param) => ids[param]),
+            );
             for (const tap of taps) await page.getByRole('button', { name: tap }).click();
             await inspect(page, name, shows);
         });

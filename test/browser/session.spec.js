@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { signIn } from '../support/people.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -66,4 +68,27 @@ test('a 401 returns to Sign in and clears the device', async ({ newPerson, openA
     await expect(button(page, 'Continue with Google')).toBeVisible();
     expect(await everythingStored(page)).not.toContain(person.id);
     expect(await everythingStored(page)).not.toContain(person.token);
+});
+
+test('with location denied, a few taps on the map set the home area', async ({
+    server,
+    openApp,
+}) => {
+    const me = await signIn(server, randomUUID());
+    const page = await openApp(me, { location: 'denied' });
+    const map = page.getByRole('group', { name: 'Home area map' });
+    await page.getByLabel('Display name').fill(`Rita ${me.subject.slice(0, 8)}`);
+    await page.getByRole('checkbox', { name: 'I accept the community rules' }).click();
+    await button(page, 'Get started').click();
+    await expect(page.getByText('Pick a place on the map')).toBeInViewport();
+
+    await button(page, 'Use my location').click();
+    await expect(page.getByText('Tap your part of the world')).toBeVisible();
+    for (let taps = 1; taps <= 4; taps += 1) {
+        await map.click({ position: { x: 150 + 4 * taps, y: 90 } });
+        await expect(page.getByText('Keep tapping')).toBeVisible({ visible: taps < 4 });
+    }
+    await button(page, 'Get started').click();
+    await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+    expect((await me.get('/me')).homeLng).toBeLessThan(-60);
 });
