@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useOrigin } from '../../hooks/map/useOrigin';
 import { useLargeText } from '../../hooks/useLargeText';
-import { formatLength } from '../../utils/distances';
+import { describeDistance } from '../../utils/activityFacts';
 import { plural } from '../../utils/words';
 import { AvatarStack } from '../common/AvatarStack';
 import { Card } from '../common/Card';
@@ -48,7 +48,7 @@ export function GroupAbout({ group }) {
             <MenuRow
                 icon="location-outline"
                 label="Area"
-                value={`${formatLength(haversineKm(point, group))} away`}
+                value={describeDistance({ distanceKm: haversineKm(point, group) })}
                 onPress={() => setMapOpen(true)}
             />
             {isModerator(group) && <QueueRow group={group} />}

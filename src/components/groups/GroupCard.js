@@ -3,7 +3,7 @@ import { isModerator } from '@turnout/rules/groups.js';
 import { StyleSheet, View } from 'react-native';
 import { GROUP_ROLES, GROUP_TYPES } from '../../constants/groups';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
-import { formatLength } from '../../utils/distances';
+import { describeDistance } from '../../utils/activityFacts';
 import { plural } from '../../utils/words';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -47,7 +47,7 @@ export function GroupCard({ group }) {
                     <AppText variant="label">{plural(group.memberCount, 'member')}</AppText>
                     <AppText variant="caption" tone="quiet">
                         {GROUP_TYPES[group.type].label}
-                        {distanceKm !== undefined && ` · ${formatLength(distanceKm)} away`}
+                        {distanceKm !== undefined && ` · ${describeDistance(group)}`}
                     </AppText>
                 </Tappable>
                 {!group.myRole && <GroupJoinButton group={group} />}
