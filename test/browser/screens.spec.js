@@ -3,6 +3,7 @@ import { basename } from 'node:path';
 import { signIn } from '../support/people.js';
 import { expect, test } from './support/fixtures.js';
 import { findLayoutFaults } from './support/layout.js';
+import { shown } from './support/locators.js';
 import { fillWithLongNames } from './support/longNames.js';
 import { axeFaults, screenshot } from './support/looks.js';
 
@@ -75,7 +76,7 @@ function goWithoutReload(path) {
 }
 
 async function inspect(page, name, shows) {
-    await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
+    await expect(shown(page, shows)).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 
     const faults = [...(await axeFaults(page)), ...(await page.evaluate(findLayoutFaults))];
@@ -114,15 +115,18 @@ test('with the longest names, every screen is accessible and fits a narrow phone
 }) => {
     test.setTimeout(300_000);
     const { me, ids } = await fillWithLongNames(server, newPerson);
-    const page = await openApp(me);
+    const page = await openApp(me, { path: '/profile' });
+    const body = page.locator('body');
     await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
 
     for (const [name, { path, taps = [], shows }] of Object.entries(VISITS)) {
         await test.step(name, async () => {
+            const lastScreen = await body.innerText();
             await page.evaluate(
                 goWithoutReload,
                 path.replace(/:(\w+)/g, (_, param) => ids[param]),
             );
+            await expect(body).not.toHaveText(lastScreen, { useInnerText: true });
             for (const tap of taps) await page.getByRole('button', { name: tap }).click();
             await inspect(page, name, shows);
         });
