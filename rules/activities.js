@@ -7,8 +7,8 @@ import { sport } from './sports.js';
 import { optionalText, text } from './text.js';
 import { id, instant, queryValue, timeZone } from './values.js';
 
-export const PACE_LEVELS = ['easy', 'moderate', 'hard'];
-export const VISIBILITIES = ['public', 'friends_of_friends', 'friends', 'group'];
+const PACE_LEVELS = ['easy', 'moderate', 'hard'];
+const VISIBILITIES = ['public', 'friends_of_friends', 'friends', 'group'];
 const PARTICIPATION_STATUSES = [
     'going',
     'waiting',

@@ -50,9 +50,21 @@ export async function activityRoutes(app) {
         ({ viewer, params, query }) => readActivity(app.db, viewer, params.id, query),
     );
 
-    app.patch('/activities/:id', thenActivity(editActivity, { summary: 'Edit one date, or it and all later ones', body: activityChanges }));
+    app.patch(
+        '/activities/:id',
+        thenActivity(editActivity, {
+            summary: 'Edit one date, or it and all later ones',
+            body: activityChanges,
+        }),
+    );
 
-    app.post('/activities/:id/cancel', thenActivity(cancelActivity, { summary: 'Cancel one date, or it and all later ones', body: cancellation }));
+    app.post(
+        '/activities/:id/cancel',
+        thenActivity(cancelActivity, {
+            summary: 'Cancel one date, or it and all later ones',
+            body: cancellation,
+        }),
+    );
 
     app.get(
         '/activities/:id/audience-loss',

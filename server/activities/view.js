@@ -1,6 +1,6 @@
 import { pagedBy } from '../database/paging.js';
 import { empty, sql } from '../database/sql.js';
-import { invalid } from '../http/errors.js';
+import { originOf } from '../feed/origin.js';
 import { SEATS_TAKEN } from '../participation/seats.js';
 import { personJson } from '../people/person.js';
 import { areFriends, seesPerson } from '../people/relations.js';
@@ -12,15 +12,6 @@ const START_KEYS = [
 ];
 export const SOONEST_FIRST = pagedBy(START_KEYS);
 export const LATEST_FIRST = pagedBy(START_KEYS, 'desc');
-
-/** Where distances are measured from: the query's `lat` and `lng`, or else the home area. */
-export function originOf(viewer, { lat, lng } = {}) {
-    if (lat === undefined && lng === undefined) return { lat: viewer.homeLat, lng: viewer.homeLng };
-    if (lat === undefined || lng === undefined) {
-        throw invalid({ [lat === undefined ? 'lat' : 'lng']: 'Send lat and lng together' });
-    }
-    return { lat, lng };
-}
 
 function goingPreview(viewerId) {
     // Sorted before the join, so that only the first few people are looked up.
