@@ -126,8 +126,8 @@ test('with the longest names, every screen is accessible and fits a narrow phone
                 goWithoutReload,
                 path.replace(/:(\w+)/g, (_, param) => ids[param]),
             );
-            await expect(body).not.toHaveText(lastScreen, { useInnerText: true });
             for (const tap of taps) await page.getByRole('button', { name: tap }).click();
+            await expect(body).not.toHaveText(lastScreen, { useInnerText: true });
             await inspect(page, name, shows);
         });
     }
