@@ -1,8 +1,9 @@
 import { sql } from '../database/sql.js';
+import { originOf } from '../feed/origin.js';
 import { found } from '../http/errors.js';
 import { participationColumns } from '../participation/detailColumns.js';
 import { standingJson } from '../people/standing.js';
-import { originOf, selectActivities } from './view.js';
+import { selectActivities } from './view.js';
 import { canSee, managingRole } from './visibility.js';
 
 /** One activity as `activityDetail` declares it, or a 404. `query` is a parsed `originQuery`. */

@@ -1,9 +1,8 @@
-import { originOf } from '../activities/view.js';
 import { isInsider, isListedFor, knownPlace } from '../activities/visibility.js';
 import { join, sql } from '../database/sql.js';
-import { invalid } from '../http/errors.js';
 import { dayBounds, knownTimeZone } from '../time.js';
 import { cellsWithin, edgesAround } from './grid.js';
+import { searchCentreOf } from './origin.js';
 
 /** Only a shortcut: it is too wide to drop a match, so it tells nothing of a hidden pin. */
 function nearEdges({ west, south, east, north }) {
@@ -21,8 +20,7 @@ function inBox(place, { west, south, east, north }) {
 
 /** Turns the query that the Feed and the Map share into cells to read and a condition on `a`. */
 export function nearbySearch(viewer, query, now, options) {
-    const origin = originOf(viewer, query);
-    if (origin.lat === null) throw invalid({ lat: 'Send lat and lng, or set a home area' });
+    const origin = searchCentreOf(viewer, query);
     const place = knownPlace(isInsider(viewer.id), origin);
     const timeZone = query.tz ? knownTimeZone(query.tz, 'tz') : 'UTC';
 

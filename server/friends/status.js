@@ -16,7 +16,7 @@ function incomingRequest(viewerId) {
 }
 
 /** Where the viewer stands with the person `u`. */
-export function friendStatus(viewerId) {
+function friendStatus(viewerId) {
     return sql`case
         when u.id = ${viewerId} then 'self'
         when ${areFriends(viewerId, sql`u.id`)} then 'friends'

@@ -1,6 +1,7 @@
-import { originOf, selectActivities, SOONEST_FIRST } from '../activities/view.js';
+import { selectActivities, SOONEST_FIRST } from '../activities/view.js';
 import { isListedFor } from '../activities/visibility.js';
 import { sql } from '../database/sql.js';
+import { originOf } from '../feed/origin.js';
 import { accessGroup } from './access.js';
 
 /**

@@ -1,9 +1,8 @@
 import { NEARBY_KM } from '@turnout/rules/geo.js';
-import { originOf } from '../activities/view.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { reachOf } from '../feed/grid.js';
-import { invalid } from '../http/errors.js';
+import { searchCentreOf } from '../feed/origin.js';
 import { isMember } from './roles.js';
 import { readGroups } from './view.js';
 
@@ -27,8 +26,7 @@ export async function listMyGroups(db, viewer, query) {
 
 /** Nearby groups that the viewer is not in. */
 export async function discoverGroups(db, viewer, query) {
-    const origin = originOf(viewer, query);
-    if (origin.lat === null) throw invalid({ lat: 'Send lat and lng, or set a home area' });
+    const origin = searchCentreOf(viewer, query);
     // A band of latitude has no seam at the antimeridian or the poles.
     const reach = reachOf(origin, NEARBY_KM).lat;
     const matches = query.q

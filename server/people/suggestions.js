@@ -1,10 +1,10 @@
 // Suggestions are the best of a pool of fixed size, so a large city or a large circle of friends
 // costs no more. Where someone lives decides only whether they are in it, never their place.
 import { NEARBY_KM } from '@turnout/rules/geo.js';
-import { originOf } from '../activities/view.js';
 import { pagedBy } from '../database/paging.js';
 import { sql } from '../database/sql.js';
 import { cellsWithin, edgesAround } from '../feed/grid.js';
+import { originOf } from '../feed/origin.js';
 import { relatedPersonColumns, SENDER_WAITS } from '../friends/status.js';
 import { blockedEitherWay, hasHidden } from './relations.js';
 import { friendsOf } from './standing.js';
