@@ -1,6 +1,10 @@
 export const REPORT_REASONS = {
     spam: { label: 'Spam', icon: 'megaphone-outline', hint: 'Adverts, scams or fakes' },
-    harassment: { label: 'Harassment', icon: 'sad-outline', hint: 'Bullying, hate or unwanted attention' },
+    harassment: {
+        label: 'Harassment',
+        icon: 'sad-outline',
+        hint: 'Bullying, hate or unwanted attention',
+    },
     unsafe: { label: 'Unsafe', icon: 'warning-outline', hint: 'Someone could get hurt' },
     other: { label: 'Something else', icon: 'ellipsis-horizontal', hint: 'Tell us below' },
 };

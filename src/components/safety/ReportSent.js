@@ -26,7 +26,11 @@ export function ReportSent({ title, target: { targetType, targetId, name, person
     }
 
     return (
-        <Screen scroll title={title} footer={<PillButton wide label="Done" onPress={() => navigation.goBack()} />}>
+        <Screen
+            scroll
+            title={title}
+            footer={<PillButton wide label="Done" onPress={() => navigation.goBack()} />}
+        >
             <EmptyNotice
                 icon="shield-checkmark-outline"
                 title="Report sent"

@@ -8,7 +8,12 @@ import { SectionCard } from '../../components/common/SectionCard';
 import { DownloadDataRow } from '../../components/safety/DownloadDataRow';
 import { useDeleteAccount } from '../../hooks/safety/useDeleteAccount';
 
-const ICONS = { profile: 'eye-off-outline', plans: 'calendar-outline', groups: 'people-outline', data: 'trash-outline' };
+const ICONS = {
+    profile: 'eye-off-outline',
+    plans: 'calendar-outline',
+    groups: 'people-outline',
+    data: 'trash-outline',
+};
 
 export function DeleteAccountScreen() {
     const { ask, isPending } = useDeleteAccount();
@@ -16,7 +21,15 @@ export function DeleteAccountScreen() {
         <Screen
             scroll
             title="Delete account"
-            footer={<PillButton wide variant="danger" label="Delete my account" loading={isPending} onPress={ask} />}
+            footer={
+                <PillButton
+                    wide
+                    variant="danger"
+                    label="Delete my account"
+                    loading={isPending}
+                    onPress={ask}
+                />
+            }
         >
             <SectionCard title="What happens">
                 {Object.entries(DELETION_EFFECTS).map(([key, { title, detail }]) => (
