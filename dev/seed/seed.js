@@ -53,7 +53,7 @@ export async function seedIfEmpty(databaseUrl, fill = runSteps) {
 
         // The steps span many transactions, so this table stands until the last one is through.
         await db.run(sql`create table if not exists unfinished_seed ()`);
-        await db.run(sql`truncate users, groups cascade`);
+        await db.run(sql`truncate users, groups, notifications cascade`);
         await fill({ server, people: {}, activities: {}, hoursAgo });
         await db.run(sql`drop table unfinished_seed`);
     } finally {

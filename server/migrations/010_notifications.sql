@@ -1,10 +1,10 @@
--- Targets have no foreign keys: a notification outlives its target, and then says that it is gone.
+-- No foreign keys: a notification outlives its target, and a key on a person would be checked and
+-- locked once for each member of a large group. The purge deletes a person's rows itself.
 create table notifications (
-    user_id uuid not null references users on delete cascade,
+    user_id uuid not null,
     seq bigint generated always as identity,
     id uuid not null default gen_random_uuid(),
     type text not null,
-    -- The purge deletes by it. A foreign key would be checked once per member of a large group.
     actor_id uuid,
     target_id uuid not null,
     activity_id uuid,

@@ -38,16 +38,15 @@ export function pastPartners(viewer, { sport }, now) {
         where partner.user_id <> ${viewer.id}`;
 }
 
-/** What the viewer may know of the participation `p` of the person `u`. */
+/** What the viewer may know of the person `u`'s place in the activity `a`. */
 function knownStatus(viewer, activity) {
     const shown = activity.myRole ? ['going', 'waiting', 'requested', 'removed'] : ['going'];
-    return sql`case
-        when p.status = any(${shown}) then p.status
-        when exists (
-            select from invitations
-            where activity_id = a.id and invitee_id = u.id and inviter_id = ${viewer.id}
-        ) then 'invited'
-    end`;
+    return sql`coalesce((
+        select status from participations
+        where activity_id = a.id and user_id = u.id and status = any(${shown})
+    ), (
+        select 'invited' from invitations
+        where activity_id = a.id and invitee_id = u.id and inviter_id = ${viewer.id}))`;
 }
 
 /** The viewer's friends in the activity's audience, by name. */
@@ -64,7 +63,6 @@ export async function listInvitees(db, viewer, activityId, { q, ...page }) {
             ${BY_NAME.take(page)}
         ) u
         join activities a on a.id = ${activityId}
-        left join participations p on p.activity_id = a.id and p.user_id = u.id
         ${BY_NAME.take(page)}`);
     return BY_NAME.toPage(rows, page);
 }
@@ -88,9 +86,10 @@ export async function listSubstitutes(db, viewer, activityId, page) {
         ) known
         join users u on u.id = known.user_id
         join activities a on a.id = ${activityId}
-        left join participations p on p.activity_id = a.id and p.user_id = u.id
         where (known.times_together > 0 or a.sport = any(u.sports))
-            and (p.status is null or p.status = 'invited')
+            and known.user_id not in (
+                select user_id from participations
+                where activity_id = ${activityId} and status <> 'invited')
             and ${mayBeInvited(viewer)} and not ${hasHidden(viewer.id, 'user', PERSON)}
             and ${BEST_FIRST.after(page)}
         ${BEST_FIRST.take(page)}`);

@@ -35,7 +35,8 @@ async function purge(tx, userIds) {
     await tx.run(sql`delete from hides where target_id in (${erased})`);
     await tx.run(sql`
         delete from notifications
-        where actor_id = any(${userIds}) or target_id in (${erased}) or activity_id in (${hosted})`);
+        where user_id = any(${userIds}) or actor_id = any(${userIds})
+            or target_id in (${erased}) or activity_id in (${hosted})`);
     await tx.run(sql`delete from rate_limits where split_part(key, ' ', 1) = any(${userIds})`);
     await tx.run(sql`delete from users where id = any(${userIds})`);
 }
