@@ -5,7 +5,7 @@ export default defineConfig({
     testDir: 'test/browser',
     globalSetup: './test/browser/support/globalSetup.js',
     forbidOnly: Boolean(process.env.CI),
-    workers: 1,
+    workers: 2,
     timeout: 60_000,
     expect: { timeout: 10_000 },
     reporter: 'list',
