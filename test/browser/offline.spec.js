@@ -11,6 +11,9 @@ const saved = (page) => expect.poll(() => page.evaluate(() => JSON.stringify(loc
 
 /** Cuts the network. The app's own files still load, as they do on a phone that has it installed. */
 async function enterAirplaneMode(page, { appUrl }) {
+    // A document served by `route.fulfill` has no IP address, so Chromium classifies it as public
+    // and blocks its requests to the API server on loopback unless it has this permission.
+    await page.context().grantPermissions(['local-network-access'], { origin: appUrl });
     await page.route(`${appUrl}/**`, async (route) =>
         route.fulfill({ response: await route.fetch() }),
     );
@@ -84,7 +87,7 @@ test('a cold start elsewhere with no network reads what was opened', async ({
 
     // Back online, the Feed shows that the phone really had moved.
     await page.unrouteAll();
-    await page.context().setOffline(false);
+    await leaveAirplaneMode(page);
     await page.reload();
     await expect(card(page, hike)).toBeVisible();
     await expect(card(page, run)).toHaveCount(0);
