@@ -47,8 +47,8 @@ export async function settleAudience(tx, viewer, before, { groupId }) {
     const ids = before.map(({ id }) => id);
     await releaseUnsighted(tx, sql`a.id = any(${ids})`, { actorId: viewer.id, before });
     const endedShares = await tx.many(sql`
-        delete from activity_shares share using activities a
-        where a.id = any(${ids}) and share.activity_id = a.id
+        update activity_shares share set status = 'withdrawn' from activities a
+        where a.id = any(${ids}) and share.activity_id = a.id and share.status = 'active'
             and (a.visibility <> 'public' or share.group_id = a.group_id)
         returning share.group_id`);
 

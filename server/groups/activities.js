@@ -15,7 +15,7 @@ export function activitiesOnPage(viewerId, groupId, { where, take }) {
     const posted = from(sql`activities a where a.group_id = ${groupId}`);
     const shared = from(sql`
         activity_shares share join activities a on a.id = share.activity_id
-        where share.group_id = ${groupId} and a.visibility = 'public'`);
+        where share.group_id = ${groupId} and share.status = 'active' and a.visibility = 'public'`);
     return sql`select * from (${posted} union ${shared}) a ${take}`;
 }
 

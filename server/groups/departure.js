@@ -26,6 +26,6 @@ export async function afterRemoval(tx, groupId, userId, actorId) {
     await stopHosting(tx, { groupId, userId, actorId });
     await takePlaces(tx, sql`a.group_id = ${groupId} and p.user_id = ${userId}`);
     await tx.run(sql`
-        delete from activity_shares share using activities a
+        update activity_shares share set status = 'removed' from activities a
         where share.group_id = ${groupId} and a.id = share.activity_id and a.host_id = ${userId}`);
 }

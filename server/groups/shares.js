@@ -1,3 +1,4 @@
+import { isModerator } from '@turnout/rules/groups.js';
 import { lockActivity } from '../activities/access.js';
 import { requireUpcoming } from '../activities/phase.js';
 import { newRow, sql } from '../database/sql.js';
@@ -18,9 +19,17 @@ export async function shareActivity(tx, viewer, activityId, groupId) {
     requireUpcoming(activity, tx.now());
     if (activity.groupId === groupId) return;
 
-    const added = await tx.run(sql`
-        insert into activity_shares ${newRow({ groupId, activityId })} on conflict do nothing`);
-    if (added === 0) return;
+    const existingShare = await tx.one(sql`
+        select status from activity_shares
+        where group_id = ${groupId} and activity_id = ${activityId}`);
+    if (existingShare?.status === 'removed' && !isModerator(group)) {
+        throw conflict('share_removed', "A moderator took this off the group's page");
+    }
+    await tx.run(sql`
+        insert into activity_shares ${newRow({ groupId, activityId })}
+        on conflict (group_id, activity_id) do update set status = 'active'`);
+    if (existingShare) return;
+
     const to = sql`
         select m.user_id from (${membersOf(groupId)}) m
         where not ${hasHidden(sql`m.user_id`, 'user', activity.hostId)}`;
@@ -30,5 +39,6 @@ export async function shareActivity(tx, viewer, activityId, groupId) {
 export async function unshareActivity(tx, viewer, activityId, groupId) {
     requireModerator(await lockGroup(tx, viewer, groupId));
     await tx.run(sql`
-        delete from activity_shares where group_id = ${groupId} and activity_id = ${activityId}`);
+        update activity_shares set status = 'removed'
+        where group_id = ${groupId} and activity_id = ${activityId}`);
 }

@@ -60,6 +60,9 @@ create index activities_to_complete on activities (ends_at(start_at, duration_mi
 create table activity_shares (
     group_id uuid not null references groups on delete cascade,
     activity_id uuid not null references activities on delete cascade,
+    -- 'withdrawn' by the host's audience change, or 'removed' by a moderator. An inactive row is
+    -- kept so that sharing again sends no second notification.
+    status text not null default 'active' check (status in ('active', 'withdrawn', 'removed')),
     primary key (group_id, activity_id)
 );
 create index on activity_shares (activity_id);
