@@ -60,7 +60,7 @@ export function isInsider(viewerId) {
         or a.id in (
             select own.activity_id from participations own
             where own.user_id = ${viewerId} and own.status in ('going', 'waiting'))
-        or ${moderates(viewerId, GROUP)})`;
+        or (a.group_id is not null and ${moderates(viewerId, GROUP)}))`;
 }
 
 /** The pin and its distance from `origin`, as the viewer may know them. `insider` is a condition. */

@@ -41,6 +41,23 @@ export function edgesAround(centre, radiusKm, box) {
     });
 }
 
+/**
+ * A bounding box inside the search circle. Any pin in it is within `radiusKm` of `centre`, before
+ * and after rounding. It is empty when `radiusKm` is too small for the rounding margin.
+ */
+export function getInscribedBox(centre, radiusKm) {
+    const halfHeight = toDegrees(Math.SQRT2 * Math.sin(radiusKm / EARTH_RADIUS_KM / 2));
+    // A degree of longitude is longest at the latitude nearest to the equator.
+    const minAbsoluteLatitude = Math.max(0, Math.abs(centre.lat) - halfHeight);
+    const halfWidth = halfHeight / Math.cos(radiansOf(minAbsoluteLatitude));
+    return {
+        west: centre.lng - halfWidth + ROUNDING_MARGIN,
+        south: centre.lat - halfHeight + ROUNDING_MARGIN,
+        east: centre.lng + halfWidth - ROUNDING_MARGIN,
+        north: centre.lat + halfHeight - ROUNDING_MARGIN,
+    };
+}
+
 /** Every cell that the edges touch. */
 export function cellsWithin({ west, south, east, north }) {
     const index = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);

@@ -1,7 +1,7 @@
 import { isInsider, isListedFor, knownPlace } from '../activities/visibility.js';
 import { join, sql } from '../database/sql.js';
 import { dayBounds, knownTimeZone } from '../time.js';
-import { cellsWithin, edgesAround } from './grid.js';
+import { cellsWithin, edgesAround, getInscribedBox } from './grid.js';
 import { searchCentreOf } from './origin.js';
 
 /** Only a shortcut: it is too wide to drop a match, so it tells nothing of a hidden pin. */
@@ -18,6 +18,14 @@ function inBox(place, { west, south, east, north }) {
         and (${place.lng} >= ${west} ${between} ${place.lng} <= ${east})`;
 }
 
+/** Most rows pass the inscribed-box comparison, which skips the slower `distanceKm` expression. */
+function isWithinRadius(distanceKm, origin, radiusKm) {
+    const { west, south, east, north } = getInscribedBox(origin, radiusKm);
+    return sql`(
+        (a.lat between ${south} and ${north} and a.lng between ${west} and ${east})
+        or ${distanceKm} <= ${radiusKm})`;
+}
+
 /** Turns the query that the Feed and the Map share into cells to read and a condition on `a`. */
 export function nearbySearch(viewer, query, now, options) {
     const origin = searchCentreOf(viewer, query);
@@ -32,7 +40,10 @@ export function nearbySearch(viewer, query, now, options) {
         conditions.push(sql`a.start_at >= ${from} and a.start_at < ${until}`);
     }
     if (query.box) conditions.push(inBox(place, query.box));
-    conditions.push(sql`${place.distanceKm} <= ${query.radius}`, isListedFor(viewer.id, options));
+    conditions.push(
+        isWithinRadius(place.distanceKm, origin, query.radius),
+        isListedFor(viewer.id, options),
+    );
 
     return {
         origin,

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { EARTH_RADIUS_KM, haversineKm, radiansOf } from '@turnout/rules/geo.js';
+import { EARTH_RADIUS_KM, haversineKm, radiansOf, roundCoordinate } from '@turnout/rules/geo.js';
 import * as fc from 'fast-check';
 import { sql } from '../../../server/database/sql.js';
+import { getInscribedBox } from '../../../server/feed/grid.js';
 import { idsOf } from '../../support/activities.js';
 import { signUpMany } from '../../support/people.js';
 import { startTestServer } from '../../support/server.js';
@@ -79,11 +80,31 @@ test('the radius search equals plain haversine anywhere on the globe', async () 
     );
 });
 
+function getCorners({ west, south, east, north }) {
+    const latitudes = [Math.max(south, -90), Math.min(north, 90)];
+    return latitudes.flatMap((lat) => [west, east].map((lng) => ({ lat, lng })));
+}
+
+const roundPoint = ({ lat, lng }) => ({ lat: roundCoordinate(lat), lng: roundCoordinate(lng) });
+
+test('the corners of the inscribed box are within the radius, before and after rounding', () => {
+    fc.assert(
+        fc.property(centres, between(1, 100), (centre, radiusKm) => {
+            const corners = getCorners(getInscribedBox(centre, radiusKm));
+            for (const point of [...corners, ...corners.map(roundPoint)]) {
+                assert.ok(haversineKm(centre, point) <= radiusKm);
+            }
+        }),
+        { seed: 1, numRuns: 5000 },
+    );
+});
+
+const createSpiralPoints = (centre) =>
+    Array.from({ length: 900 }, (_, index) => travel(centre, index / 40, index));
+
 test('many spots merge into cells that lose none of them, and a small box is exact again', async () => {
     const centre = { lat: 48.86, lng: 2.35 };
-    await replaceActivities(
-        Array.from({ length: 900 }, (_, index) => travel(centre, index / 40, index)),
-    );
+    await replaceActivities(createSpiralPoints(centre));
 
     const merged = await viewer.get('/activities/pins', centre);
     assert.equal(merged.total, 900);
@@ -95,4 +116,18 @@ test('many spots merge into cells that lose none of them, and a small box is exa
     });
     assert.equal(close.cellDegrees, 0);
     assert.equal(close.items.length, close.total);
+});
+
+test('a merged pin has the rounded coordinates of an activity that needs approval', async () => {
+    const centre = { lat: 48.86, lng: 2.35 };
+    const activities = await replaceActivities(createSpiralPoints(centre));
+    await server.db.run(sql`update activities set needs_approval = true`);
+
+    const { items, cellDegrees } = await viewer.get('/activities/pins', centre);
+
+    assert.ok(cellDegrees > 0);
+    for (const { id, lat, lng } of items) {
+        const expected = roundPoint(activities.find((activity) => activity.id === id));
+        assert.deepEqual({ lat, lng }, expected);
+    }
 });
