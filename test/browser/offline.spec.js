@@ -2,8 +2,8 @@ import { postActivity } from '../support/activities.js';
 import { comment, threadOf } from '../support/comments.js';
 import { statusOf } from '../support/seats.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const card = (page, { title }) => page.getByRole('article', { name: title });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const staleNotice = (page) => shown(page, "Couldn't refresh. This may be out of date.");

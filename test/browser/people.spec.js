@@ -1,8 +1,8 @@
 import { postActivity } from '../support/activities.js';
 import { befriend, noticesOf } from '../support/people.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const card = (page, { title }) => page.getByRole('article', { name: title });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const emptyFeed = (page) => page.getByRole('heading', { name: 'No activities nearby yet' });

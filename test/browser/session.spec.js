@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { signIn } from '../support/people.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const emptyFeed = (page) => page.getByText('No activities nearby yet');
 const everythingStored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 

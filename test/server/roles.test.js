@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { activityBody, hoursFromNow, postActivity } from '../support/activities.js';
-import { asUpload, pointsNorth, recording } from '../support/gpx.js';
+import { pointsNorth, recording } from '../support/gpx.js';
+import { createUploadForm } from '../support/uploads.js';
 import { appointModerator, createGroup, groupPath } from '../support/groups.js';
 import { CHICAGO, signUpMany } from '../support/people.js';
 import { pathOf } from '../support/seats.js';
@@ -117,7 +118,11 @@ const ACTIONS = [
     ['DELETE /comments/:comment', MANAGERS],
     ['POST /activities/:run/link', MANAGERS],
     ['DELETE /activities/:run/link', MANAGERS],
-    ['PUT /activities/:run/route', MANAGERS, () => asUpload(recording(pointsNorth(CHICAGO, 2000)))],
+    [
+        'PUT /activities/:run/route',
+        MANAGERS,
+        () => createUploadForm(recording(pointsNorth(CHICAGO, 2000))),
+    ],
     ['DELETE /activities/:run/route', MANAGERS],
 ];
 

@@ -22,9 +22,3 @@ export function recording(...segments) {
     const segment = (points) => `<trkseg>${points.map(point).join('')}</trkseg>`;
     return gpxFile(`<trk><name>From my flat</name>${segments.map(segment).join('')}</trk>`);
 }
-
-export function asUpload(contents) {
-    const form = new FormData();
-    form.append('file', new Blob([contents]), 'upload');
-    return form;
-}

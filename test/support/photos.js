@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { createUploadForm } from './uploads.js';
 
 /** A sharp pipeline for a picture of one colour. */
 export const picture = (width = 60, height = 40, background = 'teal') =>
@@ -6,8 +7,7 @@ export const picture = (width = 60, height = 40, background = 'teal') =>
 
 /** Uploads these bytes, or else a small JPEG, and returns the photo's address. */
 export async function uploadPhoto(person, bytes) {
-    const form = new FormData();
-    form.set('file', new Blob([bytes ?? (await picture().jpeg().toBuffer())]), 'photo.jpg');
+    const form = createUploadForm(bytes ?? (await picture().jpeg().toBuffer()));
     return (await person.post('/uploads', form)).url;
 }
 

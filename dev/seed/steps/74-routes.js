@@ -1,4 +1,5 @@
-import { asUpload, gpxFile } from '../../../test/support/gpx.js';
+import { gpxFile } from '../../../test/support/gpx.js';
+import { createUploadForm } from '../../../test/support/uploads.js';
 
 // Corners as [lat, lng, metres above the sea].
 const ROUTES = [
@@ -47,7 +48,7 @@ export async function seed({ people, activities }) {
         const points = corners.map(
             ([lat, lng, ele]) => `<rtept lat="${lat}" lon="${lng}"><ele>${ele}</ele></rtept>`,
         );
-        const file = asUpload(gpxFile(`<rte>${points.join('')}</rte>`));
+        const file = createUploadForm(gpxFile(`<rte>${points.join('')}</rte>`));
         await people[host].put(`/activities/${activities[title].id}/route?scope=future`, file);
     }
 }

@@ -9,7 +9,8 @@ import { HANDLE_LENGTH } from '@turnout/rules/text.js';
 import { withConnection } from '../../../dev/postgres.js';
 import { hoursFromNow, postActivity } from '../../support/activities.js';
 import { comment } from '../../support/comments.js';
-import { asUpload, pointsNorth, recording } from '../../support/gpx.js';
+import { pointsNorth, recording } from '../../support/gpx.js';
+import { createUploadForm } from '../../support/uploads.js';
 import { appointModerator, createGroup, groupPath } from '../../support/groups.js';
 import { linkTo } from '../../support/links.js';
 import { befriend } from '../../support/people.js';
@@ -55,7 +56,10 @@ async function postBusyActivity({ me, friend, member, asker }, group) {
     await me.post(pathOf(activity, 'held-seats'), {
         name: longest('', PARTICIPATION_LIMITS.heldSeatName),
     });
-    await me.put(pathOf(activity, 'route'), asUpload(recording(pointsNorth(activity, 3000))));
+    await me.put(
+        pathOf(activity, 'route'),
+        createUploadForm(recording(pointsNorth(activity, 3000))),
+    );
     await friend.post(pathOf(activity, 'cheers'));
     await comment(friend, activity, `@${me.handle} bring water`);
     const advert = await comment(member, activity, longest('Buy ', COMMENT_LIMITS.body));

@@ -1,6 +1,7 @@
 import { activityBody, postActivity } from '../../support/activities.js';
 import { comment } from '../../support/comments.js';
-import { asUpload, pointsNorth, recording } from '../../support/gpx.js';
+import { pointsNorth, recording } from '../../support/gpx.js';
+import { createUploadForm } from '../../support/uploads.js';
 import { createGroup } from '../../support/groups.js';
 import { befriend, signUp, signUpMany } from '../../support/people.js';
 import { uploadPhoto } from '../../support/photos.js';
@@ -22,7 +23,10 @@ async function host(person, { friend, stranger }) {
     });
     await person.post(pathOf(activity, 'held-seats'), { name: MARK });
     await person.post(pathOf(activity, 'invitations'), { userIds: [friend.id] });
-    await person.put(pathOf(activity, 'route'), asUpload(recording(pointsNorth(activity, 2000))));
+    await person.put(
+        pathOf(activity, 'route'),
+        createUploadForm(recording(pointsNorth(activity, 2000))),
+    );
     await person.post(pathOf(activity, 'link'));
     const club = await createGroup(friend, { members: [person] });
     await person.post(pathOf(activity, 'shares'), { groupId: club.id });

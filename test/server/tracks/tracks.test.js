@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { haversineKm } from '@turnout/rules/geo.js';
 import { sql } from '../../../server/database/sql.js';
 import { hoursFromNow, postActivity } from '../../support/activities.js';
-import { asUpload, gpxFile, pointsNorth, recording } from '../../support/gpx.js';
+import { gpxFile, pointsNorth, recording } from '../../support/gpx.js';
+import { createUploadForm } from '../../support/uploads.js';
 import { CHICAGO, signUp, signUpMany } from '../../support/people.js';
 import { pathOf } from '../../support/seats.js';
 import { startTestServer } from '../../support/server.js';
@@ -16,7 +17,7 @@ const door = line.at(-1);
 async function attach(contents, fields) {
     const { id } = await postActivity(host, fields);
     const path = `/activities/${id}`;
-    return { ...(await host.put(`${path}/route`, asUpload(contents))), path };
+    return { ...(await host.put(`${path}/route`, createUploadForm(contents))), path };
 }
 
 const metresFrom = (place, { outline }) =>
@@ -92,7 +93,7 @@ const REFUSED = [
 test('a file that cannot be used is refused with its cause, and the earlier route stays', async () => {
     const { path } = await attach(clean);
     for (const [contents, message] of REFUSED) {
-        await assert.rejects(host.put(`${path}/route`, asUpload(contents)), { message });
+        await assert.rejects(host.put(`${path}/route`, createUploadForm(contents)), { message });
     }
     assert.equal((await guest.get(`${path}/route`)).distanceM, 2000);
 });
@@ -114,8 +115,8 @@ test('a route suits distance sports only, and is withheld until approval', async
 
 test('an upload is its owner’s alone, a series carries it, and an unused one is removed', async () => {
     const [used, unused] = [
-        await host.post('/routes', asUpload(clean)),
-        await host.post('/routes', asUpload(clean)),
+        await host.post('/routes', createUploadForm(clean)),
+        await host.post('/routes', createUploadForm(clean)),
     ];
     await assert.rejects(guest.get(`/routes/${used.id}`), { status: 404 });
     await assert.rejects(postActivity(guest, { routeId: used.id }), { status: 400 });
@@ -141,7 +142,7 @@ test('an upload is its owner’s alone, a series carries it, and an unused one i
 test('an activity stops offering a route whose owner has deleted their account', async () => {
     const leaver = await signUp(server);
     const run = await postActivity(leaver);
-    await leaver.put(pathOf(run, 'route'), asUpload(clean));
+    await leaver.put(pathOf(run, 'route'), createUploadForm(clean));
     assert.ok((await guest.post(pathOf(run, 'join'))).routeId);
 
     await leaver.delete('/me');
