@@ -4,7 +4,7 @@ import { EARTH_RADIUS_KM, haversineKm, radiansOf, roundCoordinate } from '@turno
 import * as fc from 'fast-check';
 import { sql } from '../../../server/database/sql.js';
 import { getInscribedBox } from '../../../server/feed/grid.js';
-import { idsOf } from '../../support/activities.js';
+import { hoursFromNow, idsOf } from '../../support/activities.js';
 import { signUpMany } from '../../support/people.js';
 import { startTestServer } from '../../support/server.js';
 
@@ -17,7 +17,7 @@ async function replaceActivities(places) {
         insert into activities (
             host_id, sport, title, start_at, time_zone, duration_min, lat, lng, place_label,
             pace_level, visibility, updated_at)
-        select ${host.id}, 'run', 'A run', now() + interval '1 day', 'UTC', 60, lat, lng, 'Here',
+        select ${host.id}, 'run', 'A run', ${hoursFromNow(24)}, 'UTC', 60, lat, lng, 'Here',
             'easy', 'public', now()
         from json_to_recordset(${JSON.stringify(places)}) as place (lat float8, lng float8)
         returning id, lat, lng`);
