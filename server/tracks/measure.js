@@ -38,12 +38,17 @@ export function thin(lists, most) {
     );
 }
 
-export function elevationProfile(segments) {
-    let along = 0;
-    return segments.flatMap((segment) =>
-        segment.flatMap((point, index) => {
-            along += metresBetween(segment[index - 1] ?? point, point);
-            return point.ele === undefined ? [] : [[Math.round(along), point.ele]];
-        }),
-    );
+/** Returns `[distanceM, elevationM]` for each point of `segments` that has an elevation. */
+export function computeElevationProfile(segments) {
+    const profile = [];
+    let distanceM = 0;
+    for (const segment of segments) {
+        let previousPoint = segment[0];
+        for (const point of segment) {
+            distanceM += metresBetween(previousPoint, point);
+            if (point.ele !== undefined) profile.push([Math.round(distanceM), point.ele]);
+            previousPoint = point;
+        }
+    }
+    return profile;
 }

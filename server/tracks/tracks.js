@@ -3,7 +3,7 @@ import { newRow, sql } from '../database/sql.js';
 import { found, invalid } from '../http/errors.js';
 import { KEPT_DAYS } from '../privacy/retention.js';
 import { daysAgo } from '../time.js';
-import { elevationProfile, measure, thin } from './measure.js';
+import { computeElevationProfile, measure, thin } from './measure.js';
 import { readGpx } from './readGpx.js';
 import { trimEnds } from './trim.js';
 
@@ -52,7 +52,7 @@ export function forDrawing({ segments, ...track }) {
     return {
         ...track,
         outline: thin(segments, DRAWN_POINTS).map((line) => line.map(({ lat, lng }) => [lat, lng])),
-        profile: thin([elevationProfile(segments)], DRAWN_POINTS)[0],
+        profile: thin([computeElevationProfile(segments)], DRAWN_POINTS)[0],
     };
 }
 

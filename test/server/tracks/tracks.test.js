@@ -59,6 +59,21 @@ test('a planned GPX 1.0 route without elevation is kept whole', async () => {
     );
 });
 
+test('the elevation profile excludes the gap between segments from its distances', async () => {
+    const outboundSegment = line.slice(0, 3);
+    const returnSegment = [line[5], line[4]];
+
+    const { profile } = await attach(recording(outboundSegment, returnSegment));
+
+    assert.deepEqual(profile, [
+        [0, 180],
+        [10, 180.1],
+        [20, 180.2],
+        [20, 180.5],
+        [30, 180.4],
+    ]);
+});
+
 test('every segment counts, and the gaps between them do not', async () => {
     const route = await attach(recording(line.slice(0, 51), [], line.slice(100)));
     assert.deepEqual([route.distanceM, route.ascentM, route.outline.length], [1500, 15, 2]);
