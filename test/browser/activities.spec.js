@@ -170,3 +170,22 @@ test('an activity is shared to a group, hidden and brought back', async ({
     await button(page, 'Undo').click();
     await expect(card).toBeVisible();
 });
+
+test('sharing an activity that a moderator removed shows the error message', async ({
+    newPerson,
+    openApp,
+}) => {
+    const [owner, member] = [await newPerson(), await newPerson()];
+    const group = await createGroup(owner, { members: [member] });
+    const activity = await postActivity(member);
+    await member.post(`/activities/${activity.id}/shares`, { groupId: group.id });
+    await owner.delete(`/activities/${activity.id}/shares/${group.id}`);
+    const page = await openApp(member, { path: `/activities/${activity.id}` });
+
+    await button(page, 'More actions').click();
+    await button(page, 'Share to group').click();
+    await page.getByRole('button', { name: group.name }).click();
+
+    await expect(page.getByRole('alert')).toHaveText("A moderator took this off the group's page");
+    await screenshot(page, 'share-removed');
+});
