@@ -20,31 +20,26 @@ export async function listPins(db, viewer, query) {
         inBulk: true,
     });
     const cellDegrees = mergeCellDegrees(origin, query);
-    // The scan collects only ids. Other columns are read for the few rows that become pins.
     const items = await db.many(sql`
-        with clusters as (
-            select count(*), array_agg(a.id) as ids,
-                sum(count(*)) over () > ${MAX_EXACT_MATCHES} as merged
-            from ${cells}
+        with found as (
+            select a.* from ${cells}
             cross join lateral (
-                select a.id, floor(${place.lat} / ${cellDegrees}) as row_index,
-                    floor(${place.lng} / ${cellDegrees}) as column_index
+                select a.id, a.sport, ${place.lat} as lat, ${place.lng} as lng
                 from activities a where a.cell = searched.cell and ${matches} offset 0
             ) a
-            group by row_index, column_index
-        ), pins as (
-            select merged, count, ids[1] as id from clusters where merged
-            union all
-            select merged, 1, unnest(ids) from clusters where not merged
+        ), gathered as (
+            select count(*), sum(count(*)) over () > ${MAX_EXACT_MATCHES} as merged,
+                array_agg(id) as ids, array_agg(sport) as sports,
+                array_agg(lat) as lats, array_agg(lng) as lngs
+            from found
+            group by floor(lat / ${cellDegrees}), floor(lng / ${cellDegrees})
         )
-        select merged, sum(count)::integer as count, a.lat, a.lng,
-            (array_agg(pins.id))[1] as id, (array_agg(a.sport))[1] as sport
-        from pins
-        cross join lateral (
-            select a.sport, ${place.lat} as lat, ${place.lng} as lng
-            from activities a where a.id = pins.id offset 0
-        ) a
-        group by merged, a.lat, a.lng`);
+        select merged, count, ids[1] as id, sports[1] as sport, lats[1] as lat, lngs[1] as lng
+        from gathered where merged
+        union all
+        select false, count(*), (array_agg(id))[1], (array_agg(sport))[1], lat, lng
+        from gathered, unnest(ids, sports, lats, lngs) spot (id, sport, lat, lng)
+        where not merged group by lat, lng`);
     return {
         items,
         nextCursor: null,
