@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './src/components/common/AppearanceProvider';
+import { ReduceMotionProvider } from './src/components/common/ReduceMotionProvider';
 import { ToastProvider } from './src/components/common/ToastProvider';
 import { SessionProvider } from './src/hooks/session/SessionProvider';
 import { PartsContext } from './src/hooks/useParts';
@@ -21,11 +22,13 @@ export function App({ apiUrl, parts }) {
             <PartsContext value={parts}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                     <AppearanceProvider>
-                        <ToastProvider>
-                            <SessionProvider apiUrl={apiUrl}>
-                                <RootNavigator />
-                            </SessionProvider>
-                        </ToastProvider>
+                        <ReduceMotionProvider>
+                            <ToastProvider>
+                                <SessionProvider apiUrl={apiUrl}>
+                                    <RootNavigator />
+                                </SessionProvider>
+                            </ToastProvider>
+                        </ReduceMotionProvider>
                     </AppearanceProvider>
                 </SafeAreaProvider>
             </PartsContext>

@@ -13,6 +13,8 @@ export default defineConfig({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         timezoneId: 'America/Chicago',
+        // Under CPU load a sliding sheet can pass the stability check, then move during the click.
+        reducedMotion: 'reduce',
         actionTimeout: 15_000,
         screenshot: 'only-on-failure',
         launchOptions: chromiumOptions(),
