@@ -43,12 +43,17 @@ export function isListedFor(viewerId, options) {
     end`;
 }
 
+/** The null check skips the `group_members` lookup for an activity that has no group. */
+function moderatesActivityGroup(viewerId) {
+    return sql`(a.group_id is not null and ${moderates(viewerId, GROUP)})`;
+}
+
 /** Why the viewer may run the activity: 'host', 'cohost' or 'moderator'. Null for anyone else. */
 export function managingRole(viewerId) {
     return sql`case
         when a.host_id = ${viewerId} then 'host'
         when ${takesPart(viewerId, 'own.is_cohost')} then 'cohost'
-        when a.group_id is not null and ${moderates(viewerId, GROUP)} then 'moderator'
+        when ${moderatesActivityGroup(viewerId)} then 'moderator'
     end`;
 }
 
@@ -60,7 +65,7 @@ export function isInsider(viewerId) {
         or a.id in (
             select own.activity_id from participations own
             where own.user_id = ${viewerId} and own.status in ('going', 'waiting'))
-        or (a.group_id is not null and ${moderates(viewerId, GROUP)}))`;
+        or ${moderatesActivityGroup(viewerId)})`;
 }
 
 /** The pin and its distance from `origin`, as the viewer may know them. `insider` is a condition. */

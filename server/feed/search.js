@@ -4,11 +4,15 @@ import { dayBounds, knownTimeZone } from '../time.js';
 import { cellsWithin, edgesAround, getInscribedBox } from './grid.js';
 import { searchCentreOf } from './origin.js';
 
+/** Compares the exact pin, so the bounds must allow for the rounding of a hidden pin. */
+function isWithinBounds({ west, south, east, north }) {
+    return sql`(a.lat between ${south} and ${north} and a.lng between ${west} and ${east})`;
+}
+
 /** Only a shortcut: it is too wide to drop a match, so it tells nothing of a hidden pin. */
 function nearEdges({ west, south, east, north }) {
     const wraps = west < -180 || east > 180;
-    return sql`a.lat between ${south} and ${north}
-        and a.lng between ${wraps ? -180 : west} and ${wraps ? 180 : east}`;
+    return isWithinBounds({ south, north, west: wraps ? -180 : west, east: wraps ? 180 : east });
 }
 
 function inBox(place, { west, south, east, north }) {
@@ -20,10 +24,8 @@ function inBox(place, { west, south, east, north }) {
 
 /** Most rows pass the inscribed-box comparison, which skips the slower `distanceKm` expression. */
 function isWithinRadius(distanceKm, origin, radiusKm) {
-    const { west, south, east, north } = getInscribedBox(origin, radiusKm);
-    return sql`(
-        (a.lat between ${south} and ${north} and a.lng between ${west} and ${east})
-        or ${distanceKm} <= ${radiusKm})`;
+    const inscribedBox = getInscribedBox(origin, radiusKm);
+    return sql`(${isWithinBounds(inscribedBox)} or ${distanceKm} <= ${radiusKm})`;
 }
 
 /** Turns the query that the Feed and the Map share into cells to read and a condition on `a`. */

@@ -1,6 +1,7 @@
 import { addDays } from '@turnout/rules/series.js';
 import { postActivity } from '../support/activities.js';
 import { createGroup, groupPath } from '../support/groups.js';
+import { pathOf } from '../support/seats.js';
 import { datesOf, postSeries } from '../support/series.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
 import { answer, button, field, heading } from './support/locators.js';
@@ -178,9 +179,9 @@ test('sharing an activity that a moderator removed shows the error message', asy
     const [owner, member] = [await newPerson(), await newPerson()];
     const group = await createGroup(owner, { members: [member] });
     const activity = await postActivity(member);
-    await member.post(`/activities/${activity.id}/shares`, { groupId: group.id });
-    await owner.delete(`/activities/${activity.id}/shares/${group.id}`);
-    const page = await openApp(member, { path: `/activities/${activity.id}` });
+    await member.post(pathOf(activity, 'shares'), { groupId: group.id });
+    await owner.delete(pathOf(activity, 'shares', group.id));
+    const page = await openApp(member, { path: pathOf(activity) });
 
     await button(page, 'More actions').click();
     await button(page, 'Share to group').click();
